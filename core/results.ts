@@ -1,0 +1,66 @@
+import { getResultId } from '@/core/ids';
+import { getMedianIntervalMs } from '@/core/pace';
+import { rankScales } from '@/core/ranking';
+import { getBandCue, getTypeCues, MAX_SCENE_CUE_COUNT } from '@/core/sceneCues';
+import type { TestPack } from '@/core/schemas/content';
+import type { Answer, AttemptWithAnswers, Result } from '@/core/schemas/records';
+import { scoreAnswers } from '@/core/scoring';
+
+/** On a short symptom screener, one answer throughout is a common and truthful response. */
+const MIN_UNIFORM_ITEM_COUNT = 10;
+const RUSHED_INTERVAL_MS = 1000;
+
+function detectResponsePattern(answers: Answer[]): Result['responsePattern'] {
+  const isUniform = answers.every(({ value }) => value === answers[0].value);
+  if (isUniform && answers.length >= MIN_UNIFORM_ITEM_COUNT) return 'uniform';
+  const intervalMs = getMedianIntervalMs(answers.map(({ answeredAt }) => Date.parse(answeredAt)));
+  return intervalMs !== undefined && intervalMs < RUSHED_INTERVAL_MS ? 'rushed' : undefined;
+}
+
+function sortByItemOrder(pack: TestPack, answers: Answer[]): Answer[] {
+  const answersByItemId = new Map(answers.map((answer) => [answer.itemId, answer]));
+  return pack.items.map((item) => {
+    const answer = answersByItemId.get(item.id);
+    if (!answer) throw new Error(`answers has no entry for item ${item.id}`);
+    return answer;
+  });
+}
+
+/** Deterministic: the device and the server build the same Result from a completed attempt. */
+export function buildResult(pack: TestPack, { attempt, answers }: AttemptWithAnswers): Result {
+  if (!attempt.completedAt) throw new Error(`attempt ${attempt.id} has no completedAt`);
+  const orderedAnswers = sortByItemOrder(pack, answers);
+  const scoring = scoreAnswers(pack, orderedAnswers.map(({ value }) => value));
+  const portrait = pack.test.types.find(({ code }) => code === scoring.typeCode);
+  const topScales = rankScales(pack, scoring.scores).slice(0, MAX_SCENE_CUE_COUNT);
+
+  return {
+    id: getResultId(attempt.id),
+    attemptId: attempt.id,
+    testId: pack.test.id,
+    testVersion: pack.test.version,
+    testTitle: pack.test.title,
+    areaId: pack.test.areaId,
+    headline: portrait?.name ?? topScales[0].band.label,
+    ...scoring,
+    responsePattern: detectResponsePattern(orderedAnswers),
+    sceneCues: portrait
+      ? getTypeCues(portrait)
+      : topScales.map(({ category, band }) => getBandCue(category, band)),
+    createdAt: attempt.completedAt,
+    stamp: 0,
+  };
+}
+
+export function sortNewestFirst<T extends { createdAt: string }>(records: T[]): T[] {
+  return [...records].sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
+}
+
+/** The newest result of each test, newest first. */
+export function getLatestResults(results: Result[]): Result[] {
+  const latestByTestId = new Map<string, Result>();
+  for (const result of sortNewestFirst(results)) {
+    if (!latestByTestId.has(result.testId)) latestByTestId.set(result.testId, result);
+  }
+  return [...latestByTestId.values()];
+}
