@@ -21,7 +21,7 @@ export interface KeyedItem {
 }
 
 type CategoryStructure = Pick<Category, 'id' | 'parts' | 'poles'>;
-type ScoringRule = Pick<Test, 'scoringMethod' | 'isCentred'>;
+export type ScoringRule = Pick<Test, 'scoringMethod' | 'isCentred'>;
 
 export interface PackStructure {
   categories: CategoryStructure[];
@@ -64,7 +64,11 @@ function sumItemRanges(keyedItems: KeyedItem[]): Range {
   return { min: getSum(ranges.map(({ min }) => min)), max: getSum(ranges.map(({ max }) => max)) };
 }
 
-export function getScoreRange(rule: ScoringRule, category: CategoryStructure, keyedItems: KeyedItem[]): Range {
+export function getScoreRange(
+  rule: ScoringRule,
+  category: CategoryStructure,
+  keyedItems: KeyedItem[],
+): Range {
   if (rule.scoringMethod === 'type4') {
     const [first, second] = splitByPole(category, keyedItems).map(sumItemRanges);
     return { min: first.min - second.max, max: first.max - second.min };
@@ -76,7 +80,13 @@ export function getScoreRange(rule: ScoringRule, category: CategoryStructure, ke
   return { min: min / itemCount, max: max / itemCount };
 }
 
-function getRawScore(rule: ScoringRule, category: Category, keyedItems: KeyedItem[], values: number[]): number {
+/** The score before any centring. */
+export function getRawScore(
+  rule: ScoringRule,
+  category: CategoryStructure,
+  keyedItems: KeyedItem[],
+  values: number[],
+): number {
   if (rule.scoringMethod === 'type4') {
     const [first, second] = splitByPole(category, keyedItems);
     return sumItemScores(first, values) - sumItemScores(second, values);
