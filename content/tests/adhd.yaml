@@ -33,7 +33,7 @@ evidence:
   sources:
     - citation: "Kessler, Adler, Ames and others (2005). The World Health Organization adult ADHD self-report scale (ASRS): a short screening scale for use in the general population. Psychological Medicine, 35, 245–256."
       url: "https://doi.org/10.1017/S0033291704002892"
-    - citation: "Stanton, Forbes & Zimmerman (2018), on the three groups of symptoms within the adult self-report scale. Psychological Assessment."
+    - citation: "Stanton, Forbes & Zimmerman (2018). Distinct dimensions defining the Adult ADHD Self-Report Scale: implications for assessing inattentive and hyperactive/impulsive symptoms. Psychological Assessment, 30, 1549–1559."
       url: "https://doi.org/10.1037/pas0000604"
 
 scales:
