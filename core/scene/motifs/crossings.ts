@@ -1,0 +1,108 @@
+import {
+  interpolate,
+  repeatPath,
+  sampleRange,
+  traceDome,
+  traceEllipse,
+  traceLine,
+  traceRectangle,
+} from '@/core/scene/drawing/paths';
+import type { MotifArt } from '@/core/scene/motifs/motifArt';
+
+const ARCH_JOINTS = repeatPath(13, (fraction) => {
+  const angle = interpolate(0.14, Math.PI - 0.14, fraction);
+  return traceLine(
+    [0, 5].map((depth) => [48 + Math.cos(angle) * (25 + depth), -Math.sin(angle) * (22 + depth)]),
+  );
+});
+
+export const BRIDGE: MotifArt = {
+  habitat: 'shore',
+  bounds: { left: -4, top: -40, right: 116, bottom: 4 },
+  parts: [
+    {
+      material: 'woodShade',
+      strokeWidth: 1.3,
+      path: 'M-8 -19C14 -23 26 -39 48 -39C70 -39 82 -22 102 -16M-8 -11V-21M6 -15V-25.5M20 -22V-33M34 -28V-39M48 -30V-41M62 -28V-38.5M76 -21V-31.5M89 -13V-23.5M102 -8V-18',
+    },
+    { material: 'stoneShade', path: 'M22 0A26 23 0 0 1 74 0H68A22 20 0 0 0 24 0Z' },
+    {
+      material: 'stone',
+      path: 'M-12 0V-11C14 -15 26 -31.5 48 -31.5C70 -31.5 82 -14 106 -8V0H73A25 22 0 0 0 23 0Z',
+    },
+    {
+      material: 'stoneShade',
+      strokeWidth: 0.7,
+      path: ARCH_JOINTS + 'M18 0A30 27 0 0 1 78 0M2 -10H9M7 -6H14M11 -14H17M82 -11H88M84 -6H92',
+    },
+    { material: 'grass', path: 'M84 0Q94 -11 106 -10Q118 -9 126 0Z' },
+    {
+      material: 'pine',
+      path:
+        'M80 0Q88 -5 100 -3.5Q116 -5 129 0Z' +
+        traceDome(-12, 0, 11, 14) +
+        traceDome(-1, 0, 8, 8) +
+        traceEllipse(109, -12, 6, 5.5) +
+        traceEllipse(115, -8, 5, 4.5),
+    },
+  ],
+};
+
+export const JETTY: MotifArt = {
+  habitat: 'shore',
+  bounds: { left: -4, top: -32, right: 92, bottom: 4 },
+  parts: [
+    {
+      material: 'woodShade',
+      path:
+        repeatPath(4, (fraction) => traceRectangle(6 + fraction * 72, -22, 2.6, 20)) + 'M-10 -9H92V-6H-10Z',
+    },
+    { material: 'wood', path: 'M-18 -16H82L92 -9H-10Z' },
+    {
+      material: 'woodShade',
+      strokeWidth: 0.5,
+      path:
+        repeatPath(16, (fraction) => `M${-12 + fraction * 90} -16l9 7`) +
+        'M7 -20Q19 -15 31 -20Q43 -15 55 -20',
+    },
+    {
+      material: 'woodShade',
+      strokeWidth: 3.4,
+      path: repeatPath(4, (fraction) => `M${15 + fraction * 75} -14V-1`),
+    },
+    {
+      material: 'red',
+      path: 'M58 -31H77V-28.6H58ZM58 -27.4H77V-25H58ZM57 -22.5H78L80 -20H58ZM59 -31H60.6V-13.5H59ZM75 -31H76.6V-13.5H75Z',
+    },
+    {
+      material: 'ripple',
+      opacity: 0.8,
+      path: repeatPath(4, (fraction) => traceEllipse(15 + fraction * 75, 1, 6.5, 0.7)),
+    },
+  ],
+};
+
+const STONES = sampleRange(7, (fraction) => ({
+  x: 27 + Math.sin(fraction * 2.5) * 52,
+  y: -2 + fraction * 14 + fraction ** 2.4 * 34,
+  radius: interpolate(7, 16, fraction ** 1.4),
+}));
+
+/** Traces an ellipse for each stone. Every parameter is a multiple of the stone's radius. */
+function traceStones(offsetY: number, radiusX: number, radiusY: number): string {
+  return STONES.map(({ x, y, radius }) =>
+    traceEllipse(x, y + offsetY * radius, radiusX * radius, radiusY * radius),
+  ).join('');
+}
+
+export const STEPPING_STONES: MotifArt = {
+  habitat: 'shore',
+  bounds: { left: 18, top: -8, right: 94, bottom: 52 },
+  hasOwnReflection: true,
+  parts: [
+    { material: 'ripple', opacity: 0.7, strokeWidth: 0.7, path: traceStones(0.14, 1.35, 0.38) },
+    { material: 'pine', opacity: 0.35, path: traceStones(0.26, 0.96, 0.32) },
+    { material: 'stoneShade', path: traceStones(0, 1, 0.3) + traceStones(-0.12, 0.96, 0.34) },
+    { material: 'stone', path: traceStones(-0.22, 0.86, 0.25) },
+  ],
+};
