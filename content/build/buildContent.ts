@@ -4,6 +4,7 @@ import { compileTest } from '@/content/build/compileTest';
 import { createFileError, type Located, mapCollectingProblems, type Problem } from '@/content/build/problems';
 import { type ResolvedTest, resolveTest } from '@/content/build/resolveTest';
 import {
+  getSourceId,
   listSourceFiles,
   readArticleSource,
   readNormsSource,
@@ -21,6 +22,8 @@ export interface CompiledTest extends ResolvedTest {
 
 /** Everything that could be read or compiled, and the structural problems of the rest. */
 export interface ContentBuild {
+  /** Includes the tests whose files could not be read. */
+  testIds: string[];
   tests: Located<TestSource>[];
   sharedScales: Located<ScaleSource>[];
   articles: Located<ArticleSource>[];
@@ -57,6 +60,7 @@ export function buildContent(contentDirectory: string): ContentBuild {
   });
 
   return {
+    testIds: testFiles.map(getSourceId),
     tests: tests.values,
     sharedScales,
     articles: articles.values,

@@ -80,7 +80,7 @@ function checkItem(test: TestSource, item: Located<ItemSource>): Problem[] {
   ].flat();
 }
 
-export function getPartKeys(scale: ScaleSource): string[] {
+function getPartKeys(scale: ScaleSource): string[] {
   return [...scale.parts, ...scale.reversedParts];
 }
 

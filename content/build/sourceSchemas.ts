@@ -102,7 +102,7 @@ export const testSourceSchema = z.strictObject({
 
 export const normsSourceSchema = z.strictObject({
   ...normsSchema.pick({ sampleName: true, sampleSize: true }).shape,
-  form: z.enum(FORM_IDS),
+  form: z.enum(FORM_IDS).optional(),
   scales: z.record(scaleKeySchema, normsSchema.omit({ sampleName: true, sampleSize: true }).strict()),
 });
 
