@@ -153,7 +153,7 @@ scales:
           title: "Everyone laughed, including them"
           body: "You spot what is ridiculous in a person at once, and with a willing sparring partner it is a joy. But laughing along is what people do whether they are delighted or hurt, so it tells you little. A better sign is whether they ever tease you back."
         action:
-          title: "Aim at what they are proud of"
+          title: "Hide a compliment in the tease"
           body: "For a week, tease people only about their strengths: the absurdly tidy shed, the alarming punctuality. Leave alone anything they can’t change, and anyone who can’t safely answer back. It is a harder brief, and you are probably quick enough for it."
           goal: { title: "Keep my teasing to people’s strengths", category: social, perWeek: 3 }
   - key: self-defeating
@@ -206,7 +206,7 @@ items:
   - { scale: self-enhancing, text: "When a day goes wrong in several ways at once, I start to enjoy the farce." }
   - { scale: affiliative, text: "Most of my friendships have running jokes." }
   - { scale: self-defeating, text: "I play the hopeless one in a group because it makes people warm to me." }
-  - { scale: aggressive, text: "I drop a funny remark if it might embarrass someone.", reverse: true }
+  - { scale: aggressive, text: "I keep a funny remark to myself if it might embarrass someone.", reverse: true }
   - { scale: affiliative, text: "My conversations tend to stay serious from start to finish.", reverse: true }
   - { scale: aggressive, text: "I enjoy winding people up to see how they react." }
   - { scale: self-enhancing, text: "Odd little things, like a badly worded sign, keep me cheerful for ages." }
