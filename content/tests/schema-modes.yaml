@@ -399,7 +399,7 @@ scales:
           title: "The casually dropped achievement"
           body: "Among old friends you have nothing to prove. Put you beside someone dazzling and you may hear yourself working a credential into the conversation. The urge to look bigger tends to come just after a moment of feeling smaller, often too quick to notice."
         action:
-          title: "Ask where you would have topped"
+          title: "Stay with their story"
           body: "When you feel your own better story loading, hold it and put a second question to the other person about theirs. Notice how the conversation feels afterwards. People generally warm more to someone who was interested than to someone who was impressive."
           goal: { title: "Ask a second question about them", category: social, perWeek: 2 }
       - id: high
@@ -619,7 +619,7 @@ scales:
         meaning: "You can usually hear your feelings out and then act as you think best."
         motifs: [tree, lighthouse]
         insight:
-          title: "A good chair for a noisy meeting"
+          title: "Every side gets a hearing"
           body: "You get hurt, cross and tempted like anyone, but there is usually someone in you who lets each of those speak and then makes the decision. People sense it and bring you their crises. Being the grown-up in every room can become a little lonely."
         action:
           title: "Hear from the quietest member"
