@@ -131,7 +131,7 @@ scales:
         meaning: "Staying in one place seldom bothers you."
         motifs: [jetty, tree]
         insight:
-          title: "Stillness comes cheaply"
+          title: "Your body is happy to stay put"
           body: "A long train ride or a three-hour film is no great trial for you. Your body settles and stays settled. The one drawback is that it may not complain when it should, so a whole afternoon can pass in the same chair before you notice the stiffness."
         action:
           title: "Supply your own nudge"
