@@ -240,7 +240,7 @@ scales:
         action:
           title: "Keep the basics out of it"
           body: "Decide now that food, sleep, warmth and company are never things you have to earn. On a day you feel undeserving, give yourself one of them deliberately. A counsellor or doctor can help with this pattern, and if it ever involves hurting yourself, please ask for support today."
-          goal: { title: "Give myself one unearned comfort", category: body, perWeek: 4 }
+          goal: { title: "Give myself one basic comfort", category: body, perWeek: 4 }
 
 items:
   - { scale: inadequacy, text: "I think that anyone else would have managed it better." }
