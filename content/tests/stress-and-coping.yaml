@@ -203,7 +203,7 @@ scales:
           body: "A burst pipe gets your immediate attention. A vague unease about money or a friendship can wait for months, because it never has a deadline. You are good at acting once the next step is obvious, so the lingering problems are likely to be the shapeless ones."
         action:
           title: "Give a quiet problem a date"
-          body: "Choose something that has nagged for weeks without ever becoming urgent. Put twenty minutes for it in your calendar and tell someone when that is. A made-up deadline with a witness works nearly as well as a real one."
+          body: "Choose something that has nagged for weeks without ever becoming urgent. Put twenty minutes for it in your calendar and tell someone when that is. A made-up deadline is much harder to ignore once it has a witness."
           goal: { title: "Spend 20 minutes on a nagging problem", category: growth, perWeek: 1 }
       - id: high
         from: 3.9
@@ -603,7 +603,7 @@ scales:
     bands:
       - id: low
         from: 1
-        label: "Copes in down-to-earth ways"
+        label: "Seldom turns to faith"
         meaning: "Faith or spiritual practice plays little part in how you handle stress."
         motifs: [tree, path]
         insight:
