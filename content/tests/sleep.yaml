@@ -173,7 +173,7 @@ scales:
           body: "As long as you keep busy you get by, but a warm room or a quiet bus has your eyelids going within minutes. It is easy to blame boredom. Dull moments only uncover sleepiness that was there already, and this much of it usually has a cause worth finding."
         action:
           title: "Take drowsiness seriously"
-          body: "Never drive or use machinery while you are fighting sleep. Where you can, rest for up to twenty minutes early in the afternoon. If you doze off without meaning to, or stay this sleepy despite enough time in bed, book a doctor’s appointment soon."
+          body: "Never drive or use machinery while you are fighting sleep. Where you can, rest for twenty minutes early in the afternoon, staying awake if naps spoil your nights. If you doze off without meaning to, or stay this sleepy despite enough time in bed, book a doctor’s appointment soon."
           goal: { title: "Take a short early-afternoon rest", category: body, perWeek: 3 }
       - id: middle
         from: 2.6
