@@ -20,7 +20,7 @@ evidence:
   level: research-based
   model: "Multidimensional empathy · Davis, 1983"
   measures: "How far you take other people’s viewpoints, feel concern for them, catch their distress, enter into stories and share their happiness."
-  origin: "We wrote these questions ourselves. Four scales follow Davis’s model of empathy. The fifth, sharing joy, follows later work on responding to other people’s happiness."
+  origin: "We wrote these questions ourselves. Four scales follow Davis’s model of empathy. The fifth, sharing joy, follows Barchard’s idea of responsive joy."
   licence: "The questions are Tarn’s own. No published questionnaire is reproduced."
   reliability: "Not measured for these questions."
   sample: "None. Your scores are not compared with other people’s."
