@@ -678,7 +678,7 @@ scales:
         meaning: "You readily organise people and get the best from them."
         motifs: [lighthouse, birds]
         insight:
-          title: "Heads turn your way"
+          title: "Already casting the parts"
           body: "When a plan falls through, there’s a pause and people look at you. You are already working out who would be good at what. It gets things done, and it can happen so fast that a slower starter never finds out that they could have led too."
         action:
           title: "Give away the wheel"
@@ -752,8 +752,8 @@ scales:
         meaning: "You don’t push yourself forward much, though recognition matters to you."
         motifs: [reeds, lantern]
         insight:
-          title: "‘Oh, it was nothing’"
-          body: "You say so, and are a little put out if they agree. Nearly everyone wants their effort seen, and there’s no vanity in that. It only gets uncomfortable when the wish has to go about in disguise, as hints, or as reluctance to admit what you don’t know."
+          title: "Waving praise away, slowly"
+          body: "You tell people it was no trouble, and are a little put out if they believe you. Nearly everyone wants their effort seen, and there’s no vanity in that. It only gets uncomfortable when the wish has to go about in disguise, as hints, or as reluctance to admit what you don’t know."
         action:
           title: "Be exactly your own size"
           body: "Practise two plain sentences this week. When praised, say ‘Thank you, I worked hard on it.’ When lost, say ‘I don’t know, can you show me?’ Both are humble, since each gives an accurate report and then moves on."
@@ -889,7 +889,7 @@ scales:
           goal: { title: "Look at one thing for two minutes", category: mind, perWeek: 3 }
       - id: high
         from: 4.25
-        label: "Finds beauty everywhere"
+        label: "An eye for the wonderful"
         meaning: "Beauty, skill and goodness catch your attention and move you deeply."
         motifs: [wildflowers, heron]
         insight:
