@@ -211,7 +211,7 @@ scales:
     bands:
       - id: low
         from: 1
-        label: "Still making peace with you"
+        label: "Learning to accept yourself"
         meaning: "Some parts of yourself are hard for you to look at without shame."
         motifs: [cabin, lantern]
         insight:
@@ -470,7 +470,7 @@ scales:
           title: "‘I’m not the creative type’"
           body: "Many people reach that conclusion at about eleven, on the evidence of one drawing. Since then you may have found real comfort in methods that work. The spirit meant here has little to do with art, though. It is any moment of ‘I wonder what happens if…’"
         action:
-          title: "Change one ingredient"
+          title: "Meddle with something small"
           body: "In something you make often, be it a sandwich, a playlist or a birthday message, alter a single element on a whim. Keep the stakes so low that a flop would be funny. The point is the second of not knowing how it will turn out."
           goal: { title: "Try one small variation", category: growth, perWeek: 2 }
       - id: middle
