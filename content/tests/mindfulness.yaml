@@ -92,7 +92,7 @@ scales:
           title: "‘I don’t know’ is the true answer"
           body: "When someone asks what’s wrong, they may think you’re holding back. Really there is just a weight or a buzz with no caption. Plenty of people who feel things deeply were never handed the vocabulary, and it can be picked up at any age."
         action:
-          title: "Make it multiple choice"
+          title: "Try five keys in the lock"
           body: "Open questions are the hardest kind, so give yourself options. Am I nearer to sad, angry, scared, glad or tired? Try each like a key in a lock and see which turns a little. A rough match is good enough."
           goal: { title: "Find the nearest word for my mood", category: mind, perWeek: 5 }
       - id: middle
