@@ -4,7 +4,7 @@ revision: 1
 title: "Life satisfaction"
 area: positive
 access: premium
-icon: happy
+icon: cafe
 minutes: 4
 scoring: mean
 lead: total
@@ -330,7 +330,7 @@ scales:
         meaning: "You have some sense of community, without feeling fully part of it."
         motifs: [birds, bridge]
         insight:
-          title: "Welcome, but still a guest"
+          title: "Known by sight"
           body: "There are faces you greet and groups you’re loosely in. You may know the dog’s name and not the owner’s. It’s pleasant, and it asks little of you, yet if you stayed away for a month you’re unsure who would notice."
         action:
           title: "Stay to stack the chairs"
