@@ -95,7 +95,7 @@ scales:
           goal: { title: "Tell someone where things stand", category: social, perWeek: 2 }
       - id: middle
         from: 2.5
-        label: "Happy with an outline"
+        label: "Happy with a rough plan"
         meaning: "You like the main points settled and can leave the details open."
         motifs: [path, stepping-stones]
         insight:
