@@ -65,7 +65,7 @@ scales:
         motifs: [stepping-stones, cairn]
         insight:
           title: "You have a muddle threshold"
-          body: "You can put up with a loose arrangement for quite a while. Then the group chat reaches its fortieth message, and you find yourself typing a numbered list. People are usually grateful, though by that stage there is more to untangle than there need have been."
+          body: "A loose arrangement suits you for quite a while. Then the group chat reaches its fortieth message, and you find yourself typing a numbered list. People are usually grateful, though by that stage there is more to untangle than there need have been."
         action:
           title: "Send the list on day one"
           body: "After the first conversation about any shared job, post a short note of who agreed to do what. Make clear that you are only recording it and anyone may keep it up to date. Five early minutes can spare you the rescue later."
@@ -181,7 +181,7 @@ scales:
         meaning: "In a group, you more often take up an idea than launch one."
         motifs: [cairn, tree]
         insight:
-          title: "Brainstorms are not your weather"
+          title: "Better once there is a proposal"
           body: "Faced with a blank flip chart and a circle of expectant faces, you may have little to say. Once there is a real proposal, you can get to work on it. Teams tend to have more suggestions than people willing to adopt one, so this is worth a lot."
         action:
           title: "Bring one in your pocket"
@@ -366,7 +366,7 @@ scales:
         motifs: [stepping-stones, path]
         insight:
           title: "Difficulty is fine, silence is harder"
-          body: "You can work at a tough problem for ages if it gives a little now and then. What wears you down is effort with no echo, like unanswered applications or a project whose results are months away. Those may be going better than they feel."
+          body: "A tough problem will hold you for ages if it gives a little now and then. What wears you down is effort with no echo, like unanswered applications or a project whose results are months away. Those may be going better than they feel."
         action:
           title: "Count the attempts"
           body: "For a slow job, keep a tally of what you put in: calls made, pages drafted, options ruled out. Set a number at which you will take stock, and until then let the growing row of marks be your evidence of movement."
@@ -889,7 +889,7 @@ scales:
           goal: { title: "Arrange an early look at my work", category: career, perWeek: 1 }
       - id: high
         from: 4
-        label: "Steers own work"
+        label: "Needs little supervision"
         meaning: "You are comfortable setting your own course with little guidance."
         motifs: [boat, heron]
         insight:
@@ -920,7 +920,7 @@ scales:
           goal: { title: "Pick up one trick from a colleague", category: growth, perWeek: 1 }
       - id: middle
         from: 2.3
-        label: "Tweaks as needed"
+        label: "Tweaks methods as needed"
         meaning: "You improve a method when it starts to get in your way."
         motifs: [stepping-stones, windmill]
         insight:
