@@ -45,11 +45,11 @@ scales:
       - id: low
         from: 1
         label: "Little pull to manual work"
-        meaning: "Physical, practical work holds little appeal for you overall."
+        meaning: "Practical work as a whole holds little appeal for you, even if one corner of it does."
         motifs: [birds, lantern]
         insight:
           title: "Your results need not be solid"
-          body: "You can feel that a day was well spent without having anything to point at or wash off afterwards. Tools are a means to an end for you. That rules out fewer careers than it might seem, since even farms and factories need people who plan, explain and sell."
+          body: "A day can feel well spent to you without anything to point at or wash off afterwards. Tools are a means to an end for you. That rules out fewer careers than it might seem, since even farms and factories need people who plan, explain and sell."
         action:
           title: "Read the verbs in a job advert"
           body: "Take any vacancy that catches your eye and underline only the things you would be doing: lifting, drafting, advising, inspecting. Ignore the industry. An appealing field can hide days you would dislike, and an unlikely one can hold just your sort of work."
@@ -170,7 +170,7 @@ scales:
     bands:
       - id: low
         from: 1
-        label: "Happier with it ready-made"
+        label: "Not drawn to building work"
         meaning: "Measuring, cutting and building are chores to you more than pleasures."
         motifs: [jetty, birds]
         insight:
@@ -214,7 +214,7 @@ scales:
       - id: low
         from: 1
         label: "Little pull to research"
-        meaning: "Scientific and mathematical enquiry is not where your enjoyment lies."
+        meaning: "Taken together, science and maths attract you little, though one subject may be an exception."
         motifs: [windmill, campfire]
         insight:
           title: "Tell me what it means for Monday"
@@ -260,7 +260,7 @@ scales:
         motifs: [wildflowers, jetty]
         insight:
           title: "A sunset needs no footnotes"
-          body: "You can admire the sky without wanting to know about wavelengths. Subjects with no people or creatures in them may simply feel a bit empty to you. For some, that is settled taste, and for others it dates from one dreary classroom."
+          body: "The sky is quite lovely enough without a talk on wavelengths. Subjects with no people or creatures in them may simply feel a bit empty to you. For some, that is settled taste, and for others it dates from one dreary classroom."
         action:
           title: "Give an old verdict a retrial"
           body: "Watch ten minutes by a gifted explainer on the science behind something you already love, such as baking, music or the sea. If nothing stirs, cross the field off with confidence. Next week, try the same with another subject you gave up at school."
@@ -383,7 +383,7 @@ scales:
       - id: low
         from: 1
         label: "Little pull to the arts"
-        meaning: "Artistic self-expression is not something you look for in work."
+        meaning: "The arts in general are not what you look for in work, though one of them may still appeal."
         motifs: [cairn, windmill]
         insight:
           title: "Happy in the audience"
@@ -552,7 +552,7 @@ scales:
       - id: low
         from: 1
         label: "Little pull to caring roles"
-        meaning: "You would not choose a job that centres on other people’s needs."
+        meaning: "Most jobs that centre on other people’s needs would not be your choice."
         motifs: [boat, windmill]
         insight:
           title: "Useful at one remove"
@@ -721,7 +721,7 @@ scales:
       - id: low
         from: 1
         label: "Little pull to business"
-        meaning: "Deals, targets and being in charge are not what attract you to work."
+        meaning: "On the whole, deals, targets and being in charge are not what attract you to work."
         motifs: [heron, tree]
         insight:
           title: "You would like the work to speak"
@@ -779,7 +779,7 @@ scales:
         motifs: [campfire, path]
         insight:
           title: "Captain, but still playing"
-          body: "You can picture leading a handful of people whose work you understand and share. Three levels up, among the strategy papers, the picture fades. Project leads, head chefs and ward leaders live in that first world, and many choose to stay there."
+          body: "Leading a handful of people whose work you understand and share is easy to picture. Three levels up, among the strategy papers, the picture fades. Project leads, head chefs and ward leaders live in that first world, and many choose to stay there."
         action:
           title: "Borrow the job before you buy it"
           body: "Offer to take one duty from someone who runs things, perhaps chairing a meeting or drawing up the rota. Try a different one later. Temporary responsibility shows you the dull and difficult parts too, and you can give it back with no loss of face."
@@ -816,7 +816,7 @@ scales:
           goal: { title: "Tell someone plainly what I do", category: career, perWeek: 1 }
       - id: middle
         from: 2.3
-        label: "Happy to recommend"
+        label: "Sells by recommending"
         meaning: "You enjoy some persuading, particularly when the other person is already interested."
         motifs: [bridge, birds]
         insight:
@@ -846,7 +846,7 @@ scales:
     bands:
       - id: low
         from: 1
-        label: "Prefers an established ship"
+        label: "Prefers an established employer"
         meaning: "You would sooner join something that works than start from nothing."
         motifs: [tree, cabin]
         insight:
@@ -890,7 +890,7 @@ scales:
       - id: low
         from: 1
         label: "Little pull to desk systems"
-        meaning: "Work that centres on records and procedures is unlikely to hold you."
+        meaning: "Most work that centres on records and procedures is unlikely to hold you."
         motifs: [birds, waterfall]
         insight:
           title: "The form takes longer to face than to fill"
