@@ -94,7 +94,7 @@ scales:
         motifs: [boat, lantern]
         insight:
           title: "Somebody else’s goals"
-          body: "You can see why the targets matter to the business without feeling that they matter to you. Tedious days are harder for it, because there is no ‘at least it is for something’ to lean on. Your sense of purpose may be alive and well, and living elsewhere."
+          body: "The targets make sense for the business, and still stir nothing in you. Tedious days are harder for it, because there is no ‘at least it is for something’ to lean on. Your sense of purpose may be alive and well, and living elsewhere."
         action:
           title: "Bring one value to work"
           body: "Choose a quality that you care about anywhere, such as kindness, craft or honesty, and find one moment in the day to act on it. The aims of the job may be out of your hands, while the manner of doing it can still be yours."
@@ -118,7 +118,7 @@ scales:
         motifs: [lighthouse, path]
         insight:
           title: "Even the boring parts count"
-          body: "You can get through a dreary afternoon because you know what depends on it. Conviction keeps going when enjoyment takes a day off. Its drawback is that everything seems too important to refuse, and going home on time can feel like letting the cause down."
+          body: "A dreary afternoon is bearable because you know what depends on it. Conviction keeps going when enjoyment takes a day off. Its drawback is that everything seems too important to refuse, and going home on time can feel like letting the cause down."
         action:
           title: "Plan to be here in ten years"
           body: "Look at your week and ask whether you could keep this pace for a decade. Find the request that does least for what you believe in, and decline it. Work that matters needs people who last, so count that refusal as part of your service."
@@ -305,7 +305,7 @@ scales:
     bands:
       - id: low
         from: 1
-        label: "Work is not reaching you"
+        label: "Switched off at work for now"
         meaning: "Your job is drawing out little of your energy or attention just now."
         motifs: [jetty, lantern]
         insight:
@@ -338,7 +338,7 @@ scales:
         action:
           title: "Take the same spark home"
           body: "Choose a person or a pursuit outside work and give it what your job gets: a bit of planning, an hour when you are fresh and no glancing at messages. Switching off fully is also one of the best ways to keep enjoying the job."
-          goal: { title: "Give a fresh hour to life outside work", category: love, perWeek: 2 }
+          goal: { title: "Give a fresh hour to life outside work", category: social, perWeek: 2 }
 
   - key: energy
     name: "Energy for work"
@@ -479,7 +479,7 @@ scales:
         motifs: [birds, reeds]
         insight:
           title: "Your judgement waits outside"
-          body: "You can see a better way and have to use the approved one, perhaps in words you would never choose. After enough of that, people stop having ideas at work and may conclude that they have none. Yours are likely to return wherever they are wanted."
+          body: "There is a better way in plain sight and you have to use the approved one, perhaps in words you would never choose. After enough of that, people stop having ideas at work and may conclude that they have none. Yours are likely to return wherever they are wanted."
         action:
           title: "Ask for the why, then offer a how"
           body: "Choose a requirement that grates, and ask what it is meant to achieve. A good reason makes a rule easier to live with. It also lets you suggest another route to the same end, which tends to be better received than a plain objection."
