@@ -157,7 +157,7 @@ scales:
         meaning: "You like to hear from people you trust before you choose."
         motifs: [campfire, birds]
         insight:
-          title: "You have a kitchen cabinet"
+          title: "Your own panel of advisers"
           body: "By the time you decide something, several people have seen the photographs. You gain from all their experience, and they feel part of your life. Past a certain number, however, the opinions cancel out, and choosing starts to feel like picking which friend to disappoint."
         action:
           title: "Cast your own vote first"
@@ -263,7 +263,7 @@ scales:
         motifs: [path, birds]
         insight:
           title: "The other road just vanishes"
-          body: "You can barely remember which flats or jobs you turned down. Whatever you chose becomes simply your life, and you get on with making it work. It is a peaceful way to be. Without the sting of regret as a reminder, though, the same small mistake can visit more than once."
+          body: "Which flats or jobs did you turn down? You may barely remember. Whatever you chose becomes simply your life, and you get on with making it work. It is a peaceful way to be. Without the sting of regret as a reminder, though, the same small mistake can visit more than once."
         action:
           title: "Take one note before you go"
           body: "When something turns out worse than you hoped, give it sixty seconds and complete the phrase ‘Next time, I will…’. Put that note where next time will happen, such as in the suitcase or the calendar. Then move on as you always do."
@@ -404,7 +404,7 @@ scales:
         motifs: [stepping-stones, reeds]
         insight:
           title: "The rush outlasts its reason"
-          body: "You can stroll and you can march, depending on the day. Changing down is the slower of the two. After a hectic morning you may find yourself bolting a lunch that you have a full hour for, or hurrying a friend through a story."
+          body: "Some days you stroll and some days you march, and speeding up comes more easily than slowing down. After a hectic morning you may find yourself bolting a lunch that you have a full hour for, or hurrying a friend through a story."
         action:
           title: "Mark the change of gear"
           body: "Choose a spot that you pass when the busy part of the day is over, like a gate, a corner or your own front step. From there, walk at half speed for twenty paces. It is a simple way of telling yourself that the deadline has gone."
@@ -727,5 +727,5 @@ items:
   - scale: restlessness
     text: "By the third quiet day of a break, I am…"
     pair:
-      - { text: "Keen for an adventure", pole: high }
       - { text: "Just getting into it", pole: low }
+      - { text: "Keen for an adventure", pole: high }
