@@ -5,9 +5,9 @@ title: "Parenting style"
 area: family_love
 access: premium
 icon: home
-minutes: 4
+minutes: 5
 scoring: mean
-lead: standout
+lead: top
 purpose: "Your own mix of guiding, commanding and indulging, and the everyday habits that make it up."
 audience: "Parents and carers who regularly look after a child aged 4 to 17."
 instructions: "Keep one child in mind. Answer for what happens on an ordinary, busy day, which may differ from what you believe in. Most parents use some of every style, so you will see a mix and no single type."
@@ -20,13 +20,13 @@ answers:
 evidence:
   level: research-based
   model: "Baumrind’s three styles · Robinson and others, 1995"
-  measures: "Three styles of parenting: guiding (which researchers call authoritative), commanding (authoritarian) and indulging (permissive), with the habits behind the first two."
+  measures: "Three styles of parenting: guiding (which researchers call authoritative), commanding (authoritarian) and indulging (permissive), with the habits behind each."
   origin: "We wrote these questions ourselves, following the styles described by Diana Baumrind and the everyday practices that Robinson and colleagues grouped under them."
   licence: "The questions are Tarn’s own. No published questionnaire is reproduced."
   reliability: "Not measured for these questions."
   sample: "None. You are not compared with other parents, and the bands are descriptions, not tested cut-offs."
   limits:
-    - "Nearly all parents rate themselves highest on guiding, so your highest score is not your type. Read each style by its own band: by our judgement, guiding needs a higher score than the others to count as strong."
+    - "Nearly all parents rate themselves highest on guiding, so the styles are ordered by their bands and not by their raw scores. Guiding needs a higher score than the others to count as strong, which is our own judgement."
     - "What counts as strict or warm differs between cultures, and much of the research comes from Western families."
     - "Children shape their parents too. You may have a different style with each child."
     - "The test cannot tell whether a child is safe. Any physical punishment matters, whatever the other scores."
@@ -276,10 +276,10 @@ scales:
           body: "Many loving parents were raised with smacks and reach for one when nothing else seems to work. Thank you for being truthful about it. Research links physical punishment with more difficult behaviour and more distress in children, and even the threat is frightening. Your child is safer with none at all."
         action:
           title: "Choose what you will do instead"
-          body: "Promise your child that there will be no more smacking or threats of it. Settle on a replacement, such as a pause in separate rooms followed by a small lost privilege, and remind yourself of it each morning. A parenting helpline or your doctor can help you make it stick."
+          body: "Promise your child that there will be no more smacking or threats of it. Settle on a replacement, such as a short pause to cool down followed by a small lost privilege, and remind yourself of it each morning. A parenting helpline or your doctor can help you make it stick."
           goal: { title: "Go over my no-smacking plan", category: love, perWeek: 7 }
       - id: high
-        from: 2
+        from: 1.75
         label: "Time to stop using force"
         meaning: "Physical punishment or the threat of it has become part of your discipline, and it puts your child at risk."
         motifs: [lighthouse, lantern]
@@ -379,47 +379,132 @@ scales:
     name: "Indulging"
     description: "How far you ask little of your child and let their wishes set the rules. Researchers call this the permissive style."
     direction: higher-worse
+    parts: [pleasing, leniency]
     bands:
       - id: low
         from: 1
-        label: "Expects them to do their bit"
-        meaning: "Your child has responsibilities, and wanting something does not settle whether they get it."
-        motifs: [windmill, cairn]
+        label: "Keeps a firm framework"
+        meaning: "Routines and expectations hold in your home, whatever your child would prefer that day."
+        motifs: [cairn, tree]
         insight:
-          title: "Apparently everyone else is allowed"
-          body: "You have heard that other children stay up later and never clear a table, and you have survived the news. Your child is getting regular practice at waiting, helping and being mildly disappointed. They are unlikely to thank you for about twenty years."
+          title: "The evening runs on rails"
+          body: "Meals, jobs and bedtime come round in much the same order, and few of them are up for discussion. Children often grumble at a framework like that and lean on it too. It does most good alongside plenty of warmth, so read this score next to your one for guiding."
         action:
-          title: "Spring a surprise yes"
-          body: "Where the routine is solid, an exception is pure pleasure. Agree to something harmless that you would normally turn down, like pancakes for dinner or a walk in the dark. Call it a special occasion, and join in."
-          goal: { title: "Give my child a surprise yes", category: love, perWeek: 1 }
+          title: "Hand over an hour"
+          body: "Put your child in charge of one hour at the weekend, within the bounds of safety and the budget. Follow their programme with good grace, however odd it is. You will learn what they would do with more freedom."
+          goal: { title: "Let my child run an hour", category: love, perWeek: 1 }
       - id: middle
         from: 2.2
-        label: "A soft touch now and then"
-        meaning: "You have expectations, and waive them when you feel tender or guilty."
-        motifs: [wildflowers, reeds]
+        label: "Easy-going, up to a point"
+        meaning: "You let a fair amount slide, and tighten up when it has gone too far."
+        motifs: [reeds, boat]
         insight:
-          title: "They have had a long day, after all"
-          body: "You let the chore go because they look tired, or buy the thing because you worked late. Each exception is a kindness. It is worth noticing whose discomfort it eases, since ‘just this once’ sometimes has more to do with your week than with theirs."
+          title: "Drift, crackdown, drift"
+          body: "Standards ease pleasantly for a few weeks, until one evening you look at the floor or the clock and announce that things are going to change. The new regime lasts about as long as your annoyance. Your child may have learned simply to wait it out."
         action:
-          title: "Give company and keep the task"
-          body: "When you are tempted to let your child off, offer to do it alongside them with some music on. They still get your tenderness, and they also find out that a person can be tired and finish something."
-          goal: { title: "Do a chore alongside my child", category: love, perWeek: 2 }
+          title: "Make a small Sunday correction"
+          body: "Once a week, in a good mood, ask yourself what has slipped and whether you mind. Bring back just one thing, and mention it to your child beforehand. Little adjustments made often can spare you both the big speeches."
+          goal: { title: "Reset one routine that has slipped", category: love, perWeek: 1 }
       - id: high
         from: 3.2
         label: "An indulgent parent"
         meaning: "Your child’s happiness in the moment often outweighs routines and responsibilities."
         motifs: [balloon, campfire]
         insight:
-          title: "Their disappointment is hard to watch"
-          body: "That crestfallen face undoes you, so bedtime drifts and the jobs become yours. There is probably a lot of fun and affection in your home. What your child gets less of is the discovery that they can want something badly, go without and be all right ten minutes later."
+          title: "You would rather be loved than obeyed"
+          body: "There is probably a lot of fun and affection in your home, perhaps more than you were given yourself. Laying down the law feels like a betrayal of that. Yet being in charge is a big job for a child, and many are calmer once an adult kindly takes it back."
+        action:
+          title: "Anchor the end of the day"
+          body: "Start with a regular time for winding down on school nights, suited to your child’s age. Fill the run-up with what you are good at, like stories, chat or hot chocolate, and let the time itself stay put."
+          goal: { title: "Keep a regular wind-down time", category: love, perWeek: 5 }
+
+  - key: pleasing
+    name: "Saying yes"
+    description: "How often you grant your child’s wishes to spare them disappointment."
+    direction: higher-worse
+    bands:
+      - id: low
+        from: 1
+        label: "Comfortable refusing a treat"
+        meaning: "Wanting something does not settle whether your child gets it."
+        motifs: [lighthouse, cairn]
+        insight:
+          title: "Apparently everyone else is allowed"
+          body: "You have heard that other children stay up later and own the newer version, and you have survived the news. Your child is getting regular practice at waiting and at being mildly disappointed. They are unlikely to thank you for about twenty years."
+        action:
+          title: "Spring a surprise yes"
+          body: "Where the routine is solid, an exception is pure pleasure. Agree to something harmless that you would normally turn down, like pancakes for dinner or a walk in the dark. Call it a special occasion, and join in."
+          goal: { title: "Give my child a surprise yes", category: love, perWeek: 1 }
+      - id: middle
+        from: 2.25
+        label: "A soft touch now and then"
+        meaning: "You can refuse, except when you are feeling tender or guilty."
+        motifs: [wildflowers, reeds]
+        insight:
+          title: "Just this once, again"
+          body: "You allow the extra episode because you were cross earlier, or buy the thing because you worked late. Each exception is a kindness. It is worth noticing whose discomfort it eases, since a treat sometimes has more to do with your week than with theirs."
+        action:
+          title: "Keep a wish list together"
+          body: "When your child asks for something, take the wish seriously and add it to a list for birthdays or saving up. Talk about what they like in it. They get your interest straight away, and you both find out which wants last."
+          goal: { title: "Put a want on my child’s wish list", category: love, perWeek: 2 }
+      - id: high
+        from: 3.25
+        label: "Hates to disappoint them"
+        meaning: "You usually find a way to give your child what they ask for."
+        motifs: [campfire, wildflowers]
+        insight:
+          title: "That face undoes you"
+          body: "One crestfallen look and you are making a second dinner or reaching for your wallet. Their delight is lovely, if brief. What your child gets less of is the discovery that they can want something badly, go without and be all right ten minutes later."
+        action:
+          title: "Time the recovery"
+          body: "Turn down one small request, gently, and offer no consolation prize. Stay nearby and glance at the clock. See how long it really takes before your child is chatting again, and compare that with what you had feared."
+          goal: { title: "Let a small disappointment pass", category: love, perWeek: 3 }
+
+  - key: leniency
+    name: "Asking little"
+    description: "How often you excuse your child from jobs, manners and responsibilities that suit their age."
+    direction: higher-worse
+    bands:
+      - id: low
+        from: 1
+        label: "Expects them to do their bit"
+        meaning: "Your child has real responsibilities, and you see that they are met."
+        motifs: [windmill, path]
+        insight:
+          title: "Crew, with no passengers"
+          body: "It would often be faster to clear the table yourself, and you still wait while it is done at a crawl. Underneath the sighing, your child is finding out that they are useful, and that a home runs on somebody’s effort."
+        action:
+          title: "Say what difference it made"
+          body: "Jobs that are expected can go unmentioned unless they are missed. Tell your child the effect of one they did: ‘Because you sorted that, I got to sit down.’ It turns a duty into something they have given you."
+          goal: { title: "Thank my child for a routine job", category: love, perWeek: 3 }
+      - id: middle
+        from: 2.25
+        label: "Lets some duties slide"
+        meaning: "You have expectations, and often waive them when your child is tired or busy."
+        motifs: [reeds, windmill]
+        insight:
+          title: "They have had a long day, after all"
+          body: "In principle the job is theirs. In practice they look so worn out, or so happily occupied, that you pick it up on your way past. Since there is nearly always a reason, your child may be honestly surprised to hear that it was ever their job."
+        action:
+          title: "Give company and keep the task"
+          body: "When you are tempted to let your child off, offer to do it alongside them with some music on. They still get your tenderness, and they also find out that a person can be tired and finish something."
+          goal: { title: "Do a chore alongside my child", category: love, perWeek: 2 }
+      - id: high
+        from: 3.25
+        label: "Asks little of their child"
+        meaning: "You do most things for your child and expect little in return."
+        motifs: [cabin, stepping-stones]
+        insight:
+          title: "Running a very nice hotel"
+          body: "Plates vanish, clothes reappear and a rude remark is put down to tiredness. You may feel that childhood is short and the chores will come soon enough. Meanwhile you get worn out, and your child misses the particular pride of being counted on."
         action:
           title: "Give them a job that matters"
-          body: "Hand your child one daily task that the household really depends on, sized to their age: laying out spoons, feeding the cat, cooking the rice. When they complain, be friendly and leave it undone until they do it."
+          body: "Hand your child one daily task that the household really depends on, sized to their age: laying out spoons, pairing socks, cooking the rice. When they complain, be friendly and leave it undone until they do it."
           goal: { title: "Keep my child to one daily job", category: love, perWeek: 5 }
 
 items:
   - { scale: connection, text: "I show affection out of the blue, for no particular reason." }
-  - { scale: permissive, text: "Bedtime ends up being whenever they feel like it." }
+  - { scale: pleasing, text: "Bedtime ends up being whenever they feel like it." }
   - { scale: reasoning, text: "Even in a rush, my no comes with a reason." }
   - { scale: scolding, text: "I raise my voice to get things moving." }
   - { scale: voice, text: "I let their choice stand, even when I would have chosen differently." }
@@ -427,26 +512,29 @@ items:
   - { scale: connection, text: "I stop what I am doing when I can see they have had a bad day." }
   - { scale: physical, text: "I threaten a smack to get them to do as they are told.", support: { topic: child-harm, answers: [2, 3, 4, 5] } }
   - { scale: reasoning, text: "Before a new situation, we go over what I expect." }
-  - { scale: permissive, text: "I do their share of the tidying to keep them happy." }
+  - { scale: leniency, text: "I do their share of the tidying for them." }
   - { scale: voice, text: "I arrange their free time without asking what they would like.", reverse: true }
   - { scale: scolding, text: "I use sarcasm to show what I think of their behaviour." }
   - { scale: connection, text: "I brush off their upsets when the cause seems trivial to me.", reverse: true }
+  - { scale: pleasing, text: "If they dislike the meal or the plan, I come up with another." }
   - { scale: punishing, text: "Questioning my decision gets them into more trouble." }
   - { scale: reasoning, text: "Once things are calm, we look at how their behaviour affected someone else." }
   - { scale: physical, text: "If a warning is ignored, I follow it with a smack or a slap.", support: { topic: child-harm, answers: [2, 3, 4, 5] } }
   - { scale: voice, text: "A good argument from them changes my mind." }
-  - { scale: permissive, text: "I say yes to treats because I hate to see them disappointed." }
+  - { scale: pleasing, text: "I say yes to treats because I hate to see them disappointed." }
   - { scale: scolding, text: "I give them a sharp telling-off in front of other people." }
   - { scale: connection, text: "I stay warm towards them while they are in a foul mood." }
+  - { scale: leniency, text: "I let them off a responsibility when they are not in the mood." }
   - { scale: reasoning, text: "I expect them to work out for themselves what a rule is for.", reverse: true }
   - { scale: punishing, text: "My first response to a slip is to confiscate or cancel something." }
   - { scale: physical, text: "I grip or yank them hard enough to hurt, to show who is in charge.", support: { topic: child-harm, answers: [2, 3, 4, 5] } }
   - { scale: voice, text: "When a problem keeps coming up, I ask for their ideas on solving it." }
-  - { scale: permissive, text: "I have them finish what needs doing before the fun starts.", reverse: true }
+  - { scale: leniency, text: "I have them finish what needs doing before the fun starts.", reverse: true }
   - { scale: scolding, text: "I call them things like lazy or careless to make them try harder." }
   - { scale: reasoning, text: "After a mistake, we work out what they could do next time." }
   - { scale: physical, text: "Serious misbehaviour gets a punishment that physically hurts.", support: { topic: child-harm, answers: [2, 3, 4, 5] } }
+  - { scale: pleasing, text: "I have them wait for something they want, even if they sulk.", reverse: true }
   - { scale: voice, text: "I let them do a task their own way, even if it is slower." }
   - { scale: punishing, text: "I come down hard on small things so that bigger ones never start." }
-  - { scale: permissive, text: "When they are rude, I make excuses for them." }
+  - { scale: leniency, text: "When they are rude, I make excuses for them." }
   - { scale: connection, text: "I tell them something specific that I like about who they are." }
