@@ -136,7 +136,7 @@ scales:
         motifs: [swans, cabin]
         insight:
           title: "Safe even when you are furious"
-          body: "Your child has probably pushed you to the edge lately, and you did not hurt them. That teaches something they will take into every later relationship: a person can be angry with you and your body is still safe. Feeling the urge and stopping counts as exactly that."
+          body: "Your child has probably pushed you to the edge lately, and you did not hurt them. That teaches something they will take into every later relationship: a person can be angry with you and your body is still safe. If you felt the urge and stopped, that counts too."
         action:
           title: "Know your way out in advance"
           body: "Anyone can be caught out by a bad enough day. Decide now where you would go to cool off and whom you would ring, then rehearse it during a minor annoyance, so that it is familiar if you ever need it."
@@ -151,10 +151,10 @@ scales:
           body: "It may have been over in a second, and it took courage to record it here. Being hit or handled roughly frightens and can injure a child, even when it is rare and even from someone they love. It needs to stop, and with a plan and some support it can."
         action:
           title: "Hands down, step back"
-          body: "Practise while calm: hands behind your back, one step away, and out of the room once your child is safe. Tell them that being hurt was not their fault. Then ring a parenting helpline or your doctor about what led up to it. Any injury needs medical care straight away."
+          body: "Practise while calm: hands behind your back, one step away, and out of the room once your child is safe. Tell them that being hurt was not their fault. Then ring a parenting helpline or your doctor about what led up to it. A child who has been injured or shaken needs medical care straight away."
           goal: { title: "Practise hands down, step back", category: mind, perWeek: 5 }
       - id: high
-        from: 2
+        from: 1.75
         label: "Needs help to keep hands safe"
         meaning: "Force has been used repeatedly or in several ways, and your child needs it to stop now."
         motifs: [lighthouse, cabin]
@@ -391,7 +391,7 @@ items:
   - { scale: inconsistency, text: "I announced a consequence and then let it fade away." }
   - { scale: physical, text: "A clash ended with me smacking or hitting my child.", support: { topic: child-harm, answers: [2, 3, 4, 5] } }
   - { scale: guilt, text: "I stayed cold towards my child until they came round to my way." }
-  - { scale: lax, text: "I pretended to miss bad behaviour to spare myself a battle." }
+  - { scale: lax, text: "I pretended not to see bad behaviour to spare myself a battle." }
   - { scale: overprotection, text: "I let my child work through an ordinary setback by themselves.", reverse: true }
   - { scale: hostility, text: "In a temper, I said something to my child that was meant to sting." }
   - { scale: inconsistency, text: "Our rules stayed the same however tired I was.", reverse: true }
