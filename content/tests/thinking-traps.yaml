@@ -102,7 +102,7 @@ scales:
         motifs: [cairn, reeds]
         insight:
           title: "‘Well, that’s today ruined’"
-          body: "You are reasonable about most things, and then there is the one area, perhaps food, money or work, where a single biscuit ends the whole regime. The lapse itself costs very little. It is the afternoon of not bothering afterwards that does the damage."
+          body: "You are reasonable about most things, and then there is the one area, perhaps exercise, money or work, where a single slip ends the whole plan. That slip costs very little. It is the afternoon of not bothering afterwards that does the damage."
         action:
           title: "Divide the day into quarters"
           body: "Treat morning, midday, afternoon and evening as four separate starts. If one goes off the rails, begin again at the next, with no making up for it. Three out of four is a good day."
@@ -648,7 +648,7 @@ scales:
         motifs: [reeds, campfire]
         insight:
           title: "You chose the restaurant"
-          body: "So the slow service is somehow your doing, and you cannot taste your food until everyone looks happy. It comes from being considerate. But suggesting, inviting or merely being present is a long way from causing, and the others have probably not connected it with you at all."
+          body: "It was your suggestion, so the slow service is somehow your doing, and you cannot taste your food until everyone looks happy. It comes from being considerate. But suggesting, inviting or merely being present is a long way from causing, and the others have probably not connected it with you at all."
         action:
           title: "Trade a sorry for a thanks"
           body: "When you are about to apologise for something outside your control, thank the person or sympathise instead: ‘Thanks for being patient’ or ‘What a shame about the rain.’ You stay just as warm without pleading guilty."
