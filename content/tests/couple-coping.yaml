@@ -315,12 +315,12 @@ scales:
           goal: { title: "Notice what I feel around stress", category: mind, perWeek: 2 }
       - id: middle
         from: 3
-        label: "Listens, then starts fixing"
+        label: "Comforts, up to a point"
         meaning: "You offer real comfort, though your attention or patience can run out early."
         motifs: [bridge, windmill]
         insight:
           title: "You can see the answer by minute two"
-          body: "And from then on it is hard to keep listening, especially to a problem you have heard before. Wanting to mend it is a form of care. Often, though, the speaker already knows what to do, and is looking for company in how annoying it is."
+          body: "Once a solution has occurred to you it is hard to keep listening, especially to a problem you have heard before. Wanting to mend it is a form of care. Often, though, the speaker already knows what to do, and is looking for company in how annoying it is."
         action:
           title: "Stay for five more minutes"
           body: "When your partner is telling you about a hard day and you have the energy, let your solution wait. Keep to small signs that you are following, and one sentence about how it must have felt. See where they get to by themselves."
@@ -418,7 +418,7 @@ scales:
         motifs: [cabin, stepping-stones]
         insight:
           title: "‘You think you’ve had a bad day?’"
-          body: "Their troubles land on you as one more demand, and something curt comes out. Sympathy tends to dry up in people who are overloaded, or who have long gone without any themselves. The sharpness can still hurt, and it is also a sign that you need something."
+          body: "Their troubles land on you as one more demand, and something curt comes out. Sympathy can dry up in people who are overloaded, or who have long gone without any themselves. The sharpness can still hurt, and it is also a sign that you need something."
         action:
           title: "Refill before you meet"
           body: "See to your own basics before the time of day when you usually snap: eat something, sit in silence, get a grumble out with a friend. If the resentment is still there when you are rested, explore it with a counsellor of your own."
