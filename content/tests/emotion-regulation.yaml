@@ -758,7 +758,7 @@ scales:
           goal: { title: "Wait ten minutes on an urge", category: mind, perWeek: 4 }
 
   - key: helplessness
-    name: "Feeling there is no way out"
+    name: "Doubting it will pass"
     description: "How far you believe, while upset, that nothing you do will help."
     direction: higher-worse
     bands:
@@ -781,7 +781,7 @@ scales:
         motifs: [cairn, lantern]
         insight:
           title: "‘Why didn’t I do this hours ago?’"
-          body: "You finally take the shower or ring your sister, and it helps, as it did last time. A low mood hides its own exits. The knowledge is there on good days, when you do not need it, so it has to be left somewhere you will trip over it."
+          body: "You finally take the shower or ring a friend, and it helps, as it did last time. A low mood hides its own exits. The knowledge is there on good days, when you do not need it, so it has to be left somewhere you will trip over it."
         action:
           title: "Leave a note for next time"
           body: "Just after a bad mood lifts, record how long it lasted and what shifted it, addressed to yourself in the next one. Pin it on your phone. You are more likely to believe it from someone who has been there."
@@ -819,7 +819,7 @@ scales:
       - id: middle
         from: 2.6
         label: "Chooses who sees an upset"
-        meaning: "You keep feelings covered in some company and let them show in other."
+        meaning: "You keep feelings covered with some people and let them show with others."
         motifs: [bridge, cabin]
         insight:
           title: "Holding it until the car"
