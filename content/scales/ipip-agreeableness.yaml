@@ -14,7 +14,7 @@ scales:
           title: "You can bear to be disliked"
           body: "You will challenge the bill, refuse the favour and say what the whole meeting was avoiding. That is a rare freedom, and useful to anyone on your side. Its costs are hard to see, because people who feel bruised seldom argue. They just stop bringing you things."
         action:
-          title: "Leave something on the table"
+          title: "Let them have this one"
           body: "In a dealing with someone you will meet again, concede a point that you could have won, and do not mention that you are doing so. Watch how the next exchange between you goes. Goodwill is slow to show up in the accounts, but it does show."
           goal: { title: "Concede a point I could have won", category: social, perWeek: 1 }
       - id: low
@@ -80,7 +80,7 @@ scales:
           title: "You listen for the catch"
           body: "An unexpected compliment makes you wonder what is coming next. You may have learnt this for good reasons, and it will have saved you more than once. Wariness has one blind side: you find out when you trusted wrongly, but never when you could safely have trusted and did not."
         action:
-          title: "Lend something you can afford to lose"
+          title: "Run a small trial of trust"
           body: "With a person who has given you no cause for doubt, take one small chance. Leave a minor job with them unchecked, or share something slightly personal. See what they do with it. Keep your guard wherever someone has shown that you need it."
           goal: { title: "Take one small chance on someone", category: social, perWeek: 1 }
       - id: middle
@@ -161,7 +161,7 @@ scales:
         meaning: "You are less inclined than most people to go looking for ways to help."
         motifs: [heron, cairn]
         insight:
-          title: "You assume they would say"
+          title: "Nobody said they needed anything"
           body: "If you needed something you would ask, so you take it that others will too, and meanwhile you leave them in peace. You rarely meddle or run yourself ragged. Many people only ever hint, though, and ‘It’s been a bit of a week’ may be as close to asking as they get."
         action:
           title: "Make one offer with edges"
@@ -231,7 +231,7 @@ scales:
           body: "Shouting and point-scoring are just not in your repertoire, so people can disagree with you and feel safe. Because you object so mildly, though, those who measure seriousness by volume may not realise that you have objected at all."
         action:
           title: "Use words where others use volume"
-          body: "When something matters, and the person is safe to be frank with, label it: ‘I’m saying this calmly, but I feel strongly about it.’ If it slides past, repeat it in the same voice. You can be impossible to miss without being any less gentle."
+          body: "With someone you feel safe around, put a label on what matters: ‘I’m saying this calmly, but I feel strongly about it.’ If it slides past, repeat it in the same voice. You can be impossible to miss without being any less gentle."
           goal: { title: "Say when something matters to me", category: social, perWeek: 1 }
 
   - key: A5
@@ -272,7 +272,7 @@ scales:
           title: "‘Oh, it was nothing’"
           body: "Praise makes you want to hand it straight on to luck, the team or the recipe. People find you easy to be around, since you are never competing. It is worth knowing which kind of modesty yours is: having no need to say that you did well, or not believing that you did."
         action:
-          title: "Stop at thank you"
+          title: "Let the compliment stand"
           body: "When the next compliment comes, say ‘Thank you’ and close your mouth before the correction gets out. Later, consider for a moment that the speaker might be a reasonable judge. Humility only asks you to be accurate, and that includes the good parts."
           goal: { title: "Accept a compliment as it stands", category: mind, perWeek: 2 }
 

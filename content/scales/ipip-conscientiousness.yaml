@@ -161,7 +161,7 @@ scales:
         meaning: "You feel less tightly bound by rules and undertakings than most people say they do."
         motifs: [boat, birds]
         insight:
-          title: "You meant it when you said it"
+          title: "It was true on the day you said it"
           body: "Then circumstances changed, and it seemed only sensible that the arrangement should change too. You are seldom trapped by a pointless rule. The difficulty is that other people build on what you tell them, and you may never see the afternoon that they arranged around it."
         action:
           title: "Say how firm it is"
@@ -283,7 +283,7 @@ scales:
     bands:
       - id: low
         fromPercentile: 0
-        label: "Leaps, then looks"
+        label: "Quick off the mark"
         meaning: "You act on the spur of the moment more than most people do."
         motifs: [waterfall, boat]
         insight:

@@ -173,7 +173,7 @@ scales:
         meaning: "You take charge about as often as most people, usually when you know the ground or nobody else will."
         motifs: [path, bridge]
         insight:
-          title: "‘Oh, all right, I’ll do it’"
+          title: "In charge by default"
           body: "You wait to see whether anyone else will step up, and when the silence has gone on long enough, you do. People tend to trust a leader who did not grab the job. The drawback is that you end up running whatever nobody wanted, and seldom the thing you would have chosen."
         action:
           title: "Put your hand up for a good one"

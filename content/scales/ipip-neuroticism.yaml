@@ -50,7 +50,7 @@ scales:
           title: "Things stay with you"
           body: "A remark that its speaker forgot by lunch can still be with you as you brush your teeth. You register trouble early and take it seriously, which often makes you careful and considerate. It also means that an ordinary week asks more of you than your diary shows."
         action:
-          title: "Give the day an ending"
+          title: "Shut up shop for the night"
           body: "Choose a small act that marks the close of business, such as a shower, a change of clothes or a walk to the corner. As you do it, name whatever is still bothering you and say when you will next attend to it. Keep the same act each evening."
           goal: { title: "Mark the end of the day", category: mind, perWeek: 5 }
       - id: very-high
@@ -188,7 +188,7 @@ scales:
           title: "Low mood is a harsh editor"
           body: "It cuts the compliment, keeps the awkward moment and presents the result as the full story of your day. Then it advises you to cancel the very things that might have helped. The people who care about you are working from the uncut version, and it is a good deal kinder."
         action:
-          title: "Go before you feel like it"
+          title: "Let the plan outvote the mood"
           body: "Plan ten minutes of something that has lifted you before, and do it at the planned time whatever your mood says. The wish often comes after the start. If the heaviness has lasted two weeks or more, please tell a doctor or someone you trust."
           goal: { title: "Ten minutes of something that lifts me", category: mind, perWeek: 4 }
 

@@ -157,7 +157,7 @@ scales:
     bands:
       - id: low
         fromPercentile: 0
-        label: "Feelings in the background"
+        label: "Feels in quiet tones"
         meaning: "Emotions take up less of your attention than they do for most people."
         motifs: [cairn, jetty]
         insight:

@@ -817,7 +817,7 @@ scales:
           goal: { title: "Accept a small peace offering", category: love, perWeek: 1 }
       - id: high
         from: 15
-        label: "Wipes the slate clean"
+        label: "Soon friends again"
         meaning: "Your warmth returns quickly after a hurt, often without being asked for."
         motifs: [wildflowers, bridge]
         insight:
@@ -1141,7 +1141,7 @@ scales:
         meaning: "A title or position earns no special deference from you."
         motifs: [birds, lighthouse]
         insight:
-          title: "You talk to the director as you do to the cleaner"
+          title: "The director is just another person"
           body: "A badge tells you what someone is responsible for, and you will decide for yourself whether they are any good. Secure leaders tend to treasure you. Less secure ones hear your ordinary questions as challenges, especially with an audience, and then defend a decision they might have changed."
         action:
           title: "Ask what they can see from there"
@@ -1380,7 +1380,7 @@ scales:
         meaning: "You are almost always on time, and usually ahead of it."
         motifs: [lighthouse, cairn]
         insight:
-          title: "You know a lot of streets from walking round them"
+          title: "Once more round the block"
           body: "Having allowed for every delay, you arrive with a quarter of an hour to lose. Nobody ever wonders whether you are coming. By the time a friend strolls up five minutes late, you have been waiting for twenty, and it is easy to charge them for all of it."
         action:
           title: "Claim the spare minutes"
@@ -1454,7 +1454,7 @@ scales:
         meaning: "You concentrate well in the right conditions, and interruptions cost you."
         motifs: [jetty, windmill]
         insight:
-          title: "A quick question is never quick"
+          title: "It is a long way back down"
           body: "It takes you a while to sink into a piece of work, and once down there you do well. A thirty-second interruption brings you all the way to the surface. That is how a day with only six small disturbances can end without your ever having got properly started."
         action:
           title: "Drop a marker before you look up"
@@ -1466,7 +1466,7 @@ scales:
         meaning: "You can keep your mind on a task, even a dull one in a busy place."
         motifs: [heron, lighthouse]
         insight:
-          title: "You said ‘Mm’, and apparently agreed to something"
+          title: "Apparently you said ‘Mm’ to something"
           body: "When you attend to a thing, the rest of the world is politely shown out. You get through work in a way that others envy. Among the signals that you screen so well are a stiff back, an empty stomach and a person who has been hovering in the doorway hoping to talk."
         action:
           title: "Surface on purpose"
@@ -1493,11 +1493,11 @@ scales:
           goal: { title: "Combine two things I like", category: growth, perWeek: 1 }
       - id: middle
         from: 11
-        label: "Inventive in a pinch"
+        label: "Ingenious when needs must"
         meaning: "Ideas come to you when there is a problem or an occasion to prompt them."
         motifs: [windmill, lantern]
         insight:
-          title: "Your best meals come from an empty cupboard"
+          title: "Your best meals come from a bare cupboard"
           body: "A costume needed by morning or a missing part brings out an ingenuity that surprises even you. With a free afternoon and every material to hand, nothing comes. Your ideas need something to push against, so a smooth-running life can leave them with no reason to appear."
         action:
           title: "Invent the emergency"

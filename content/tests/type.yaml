@@ -294,7 +294,7 @@ scales:
           title: "Solving it is how you care"
           body: "A friend describes a dreadful week, and before they finish you have three suggestions. You would hardly go to that trouble for someone you did not like. It can be baffling when they seem deflated, having wanted a minute of ‘That sounds awful’ before the repairs began."
         action:
-          title: "Ask which kind of help"
+          title: "Find out what they came for"
           body: "The next time somebody brings you a trouble, try ‘Do you want ideas, or shall I just listen?’ Then do what they choose. Treat it as getting the brief right. Quite often they will ask for your ideas five minutes later."
           goal: { title: "Ask ‘ideas or listening?’", category: love, perWeek: 2 }
       - id: clear-first
