@@ -36,12 +36,12 @@ const AREA_STYLES: Record<AreaId, AreaStyle> = {
   positive: { palette: 'green', lands: ['hills', 'fells'], skies: ['clouds', 'ribbons', 'halo'] },
 };
 
-/** Intuition raises the land and Feeling rounds it. Thinking is cool in colour and Feeling warm. */
+/** Intuition raises the land and Feeling smooths it. Thinking is cool in colour and Feeling warm. */
 const TYPE_TERRAINS: Record<string, Pick<Scene, 'land' | 'palette'>> = {
   ST: { land: 'mesas', palette: 'green' },
   SF: { land: 'hills', palette: 'amber' },
   NT: { land: 'peaks', palette: 'blue' },
-  NF: { land: 'spires', palette: 'violet' },
+  NF: { land: 'summit', palette: 'violet' },
 };
 /** Extraverts have the sun and introverts the moon. Perceiving moves the hour later. */
 const TYPE_LIGHTS: Record<string, Light> = { EJ: 'day', EP: 'sunset', IJ: 'dusk', IP: 'night' };

@@ -25,7 +25,7 @@ const getPeakHeight: Profile = (distance) => 1 - distance ** 0.9;
 const getFellHeight: Profile = (distance) => (1.01 - Math.hypot(distance, 0.14)) / 0.87;
 const getHillHeight: Profile = (distance) => (1 + Math.cos(distance * Math.PI)) / 2;
 const getSpireHeight: Profile = (distance) =>
-  (1 - distance ** 2) * (0.3 + 0.7 / (1 + (distance / 0.47) ** 5));
+  0.68 * (1 - distance ** 1.25) + 0.32 / (1 + (distance / 0.42) ** 8);
 const getConeHeight: Profile = (distance) => Math.min(1, ((1 - distance) / 0.94) ** 1.6);
 const getMesaHeight: Profile = (distance) =>
   0.32 * clamp((0.4 - distance) / 0.06, 0, 1) +
@@ -59,13 +59,13 @@ export const LANDFORMS: Record<Land, Landform> = {
     traceTree: tracePine,
   },
   spires: {
-    far: { profile: getSpireHeight, roughness: 1.5, mountains: [[30, 88, 50], [98, 92, 42], [150, 114, 52], [198, 58, 34], [300, 72, 40], [358, 100, 52]] },
-    middle: { profile: getSpireHeight, roughness: 1.3, mountains: [[-2, 76, 48], [62, 60, 50], [172, 38, 48], [325, 46, 46], [398, 74, 52]] },
+    far: { profile: getSpireHeight, roughness: 3.2, mountains: [[22, 86, 50], [58, 70, 36], [122, 92, 44], [150, 114, 48], [182, 72, 40], [312, 72, 44], [352, 102, 48], [384, 80, 40]] },
+    middle: { profile: getSpireHeight, roughness: 2.4, mountains: [[-2, 70, 56], [76, 50, 62], [180, 30, 56], [322, 40, 56], [402, 66, 58]] },
     hasSnow: false,
     traceTree: tracePine,
   },
   summit: {
-    far: { profile: getConeHeight, roughness: 0.7, mountains: [[152, 112, 190]] },
+    far: { profile: getConeHeight, roughness: 0.7, mountains: [[132, 112, 176]] },
     middle: { profile: getFellHeight, roughness: 1, mountains: [[10, 54, 130], [290, 34, 110], [390, 58, 120]] },
     hasSnow: true,
     traceTree: traceBroadleaf,

@@ -30,7 +30,7 @@ function createWaterSlot(x: number, y: number, scale: number): Slot {
 const SLOTS: Record<Habitat, Slot[]> = {
   sky: [
     { x: 186, y: 116, scale: 1, waterline: 180 },
-    { x: 300, y: 104, scale: 0.8, waterline: 180 },
+    { x: 308, y: 108, scale: 0.8, waterline: 180 },
     { x: 110, y: 96, scale: 0.75, waterline: 180 },
   ],
   hillside: [createWaterSlot(312, 194, 1.05), createWaterSlot(104, 180, 0.95)],

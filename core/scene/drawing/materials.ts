@@ -8,6 +8,7 @@ export type Material =
   | Surface
   | `${Surface}Shade`
   | 'leafHighlight'
+  | 'grassHighlight'
   | 'gold'
   | 'lilac'
   | 'sand'
@@ -29,8 +30,8 @@ const AMBIENT_STRENGTHS: Record<Light, number> = {
   dawn: 0.08,
   day: 0.02,
   sunset: 0.13,
-  dusk: 0.2,
-  night: 0.28,
+  dusk: 0.17,
+  night: 0.2,
 };
 
 /** The paint of each material under the scene's light. Flames and lamps keep their own colour. */
@@ -45,16 +46,17 @@ export function getMaterials(palette: Palette, light: Light): Materials {
   return {
     white: mixColors('#FFFDF8', palette.horizon, ambientStrength * 0.7),
     whiteShade: mixColors('#E6E8F2', palette.nearLand, 0.26 + ambientStrength * 0.5),
-    stone: applyLight('#DDD2C4'),
-    stoneShade: applyShade('#A49CA0'),
-    wood: applyLight('#D59A5E'),
+    stone: applyLight('#EADFD0'),
+    stoneShade: applyShade('#B8AEB0'),
+    wood: applyLight('#E4A968'),
     woodShade: applyShade('#94522E'),
     red: applyLight('#EE5D4C'),
     redShade: applyShade('#D8423E'),
     leaf: applyLight(palette.foliage),
     leafShade: applyShade(mixColors(palette.foliage, palette.nearLand, 0.25)),
     leafHighlight: applyLight(mixColors(palette.foliage, '#FFF6C8', 0.5)),
-    grass: palette.meadow,
+    grass: mixColors(palette.meadow, palette.nearLand, 0.16),
+    grassHighlight: mixColors(palette.meadow, palette.horizon, 0.22),
     grassShade: mixColors(palette.meadow, pine, 0.5),
     cliff,
     cliffShade: mixColors(cliff, palette.shadow, 0.48),

@@ -9,7 +9,14 @@ import {
 } from '@/core/scene/drawing/drawing';
 import { LANDFORMS, type Range } from '@/core/scene/drawing/landforms';
 import { mixColors } from '@/core/scene/drawing/palettes';
-import { interpolate, type Point, repeatPath, sampleRange, tracePolygon } from '@/core/scene/drawing/paths';
+import {
+  interpolate,
+  type Point,
+  repeatPath,
+  sampleRange,
+  traceBand,
+  tracePolygon,
+} from '@/core/scene/drawing/paths';
 import type { Random } from '@/core/scene/random';
 import { isMoonlit } from '@/core/scene/scene';
 
@@ -33,24 +40,41 @@ function createOutlines({ profile, roughness, mountains }: Range, random: Random
   });
 }
 
-function traceShadedFace(outline: Point[], roughness: number, random: Random): string {
-  const [summitX, summitY] = outline[SUMMIT_INDEX];
-  const drift = (outline[0][0] - summitX) * random(0.1, 0.3);
-  const spur = sampleRange(10, (fraction): Point => [
-    summitX + drift * Math.sin(fraction * 2.6) + random(-5, 5) * roughness * Math.sqrt(fraction),
-    interpolate(summitY, HORIZON_Y, fraction),
+/** A jagged line that runs down from `start` and swings sideways by `drift`. */
+function createSpur([startX, startY]: Point, drift: number, roughness: number, random: Random): Point[] {
+  return sampleRange(10, (fraction): Point => [
+    startX + drift * Math.sin(fraction * 2.4) + random(-3, 3) * roughness * Math.sqrt(fraction),
+    interpolate(startY, HORIZON_Y, fraction),
   ]);
-  return tracePolygon([...outline.slice(0, SUMMIT_INDEX), ...spur]);
+}
+
+/** The face that is turned from the sun and, on rough ground, the gullies of the sunlit face. */
+function traceShadows(outline: Point[], roughness: number, random: Random): string {
+  const summit = outline[SUMMIT_INDEX];
+  const reach = summit[0] - outline[0][0];
+  const face = [
+    ...outline.slice(0, SUMMIT_INDEX),
+    ...createSpur(summit, reach * random(-0.26, 0.1), roughness, random),
+  ];
+  const gullyHeads = roughness > 0 ? [outline[SUMMIT_INDEX + 3], outline[SUMMIT_INDEX + 7]] : [];
+  const gullies = gullyHeads.map((head) =>
+    traceBand(
+      createSpur(head, reach * 0.07, roughness / 2, random).slice(0, 4),
+      createSpur(head, reach * 0.16, roughness / 2, random).slice(0, 6),
+    ),
+  );
+  return tracePolygon(face) + gullies.join('');
 }
 
 function traceSnowCap(outline: Point[], random: Random): string {
-  const snowlineY = interpolate(outline[SUMMIT_INDEX][1], HORIZON_Y, 0.32);
+  const snowlineY = interpolate(outline[SUMMIT_INDEX][1], HORIZON_Y, 0.3);
   const crest = outline.filter(([, y]) => y < snowlineY);
   const [[startX], [endX]] = [crest[0], crest[crest.length - 1]];
-  const lowerEdge = sampleRange(9, (fraction, index): Point => [
-    interpolate(endX, startX, 0.12 + fraction * 0.76) + random(-1.5, 1.5),
-    snowlineY + (index % 2 ? random(1, 10) : random(-6, -2)),
-  ]);
+  const lowerEdge = sampleRange(13, (fraction, index): Point => {
+    const depth = index % 2 ? random(0, 15) : random(-8, -1);
+    const fanOut = (fraction - 0.5) * (0.8 + depth / 40);
+    return [interpolate(endX, startX, 0.5 + fanOut) + random(-1, 1), snowlineY + depth];
+  });
   return tracePolygon([...crest, ...lowerEdge]);
 }
 
@@ -67,7 +91,7 @@ function drawRanges({ scene, palette, random }: DrawingContext): Shape[] {
     [palette.nearLand, 0.04],
   ]);
   const drawShade = (outlines: Point[][], { roughness }: Range): Shape => ({
-    path: outlines.map((outline) => traceShadedFace(outline, roughness, random)).join(''),
+    path: outlines.map((outline) => traceShadows(outline, roughness, random)).join(''),
     paint: shade,
   });
   const drawSnow = (): Shape => ({

@@ -22,6 +22,7 @@ import {
   traceRectangle,
   traceStreak,
 } from '@/core/scene/drawing/paths';
+import type { Random } from '@/core/scene/random';
 import { isMoonlit, type Light, type Sky } from '@/core/scene/scene';
 
 const SUN_DISCS: Record<Light, { y: number; radius: number }> = {
@@ -31,6 +32,13 @@ const SUN_DISCS: Record<Light, { y: number; radius: number }> = {
   dusk: { y: 62, radius: 14 },
   night: { y: 61, radius: 15 },
 };
+
+const AURORA_BANDS = [
+  { height: 44, color: '#8FA8FF', opacity: 0.1 },
+  { height: 29, color: '#58D8F0', opacity: 0.13 },
+  { height: 16, color: '#4FE8C8', opacity: 0.22 },
+  { height: 6, color: '#B4FFD4', opacity: 0.42 },
+];
 
 function drawStars({ scene, palette, random }: DrawingContext): Shape {
   const [starCount, maxY] = scene.light === 'night' ? [60, 125] : [28, 70];
@@ -78,38 +86,31 @@ function drawStreaks(context: DrawingContext): Shape[] {
   }));
 }
 
+function traceCloud([x, y]: Point, halfWidth: number, height: number, random: Random): string {
+  return repeatPath(11, (fraction, index) => {
+    const swell = Math.sin(fraction ** 1.4 * Math.PI);
+    const radius = height * random(0.15, 0.24) * (0.6 + swell * 0.4);
+    const billowX = x + interpolate(-halfWidth, halfWidth, fraction);
+    const elevation = radius + swell * height * (index % 2 ? 0.58 : 0.44);
+    return (
+      traceEllipse(billowX, y - elevation, radius * 1.2, radius) +
+      traceDome(billowX, y, halfWidth * 0.36, elevation)
+    );
+  });
+}
+
 function drawClouds(context: DrawingContext): Shape[] {
-  const { scene, palette, random } = context;
-  const clouds = [
-    { x: random(55, 95), y: random(56, 68), size: 50 },
-    { x: random(310, 345), y: random(72, 86), size: 44 },
-    { x: random(165, 190), y: random(30, 40), size: 24 },
-  ];
-  const traceClouds = (heightRatio: number, offsetRatio: number): string =>
-    clouds
-      .map(({ x, y, size }) =>
-        repeatPath(7, (fraction) => {
-          const height = size * heightRatio * (0.22 + Math.sin(fraction * Math.PI) ** 2 * random(0.55, 1));
-          return traceDome(
-            x + size * interpolate(-1, 1 - offsetRatio, fraction),
-            y,
-            size * 0.2 + height * 0.42,
-            height,
-          );
-        }),
-      )
-      .join('');
+  const { scene, random } = context;
   const color = getCloudColor(context);
-  const opacity = isMoonlit(scene.light) ? 0.45 : 0.88;
-  return [
-    { path: traceClouds(0.52, 0), paint: color, opacity, isDiffuse: true },
-    {
-      path: traceClouds(0.2, 0.45),
-      paint: mixColors(color, palette.zenith, 0.4),
-      opacity: opacity / 2,
-      isDiffuse: true,
-    },
-  ];
+  const opacity = isMoonlit(scene.light) ? 0.5 : 0.92;
+  const banks =
+    traceCloud([random(50, 80), 128], 92, 82, random) + traceCloud([random(345, 370), 128], 72, 70, random);
+  const wisps = traceStreak(random(140, 170), 40, 90, 4) + traceStreak(random(290, 320), 30, 64, 3);
+  const paint = createVerticalGradient('clouds', 40, 122, [
+    [color, opacity],
+    [color, 0.05],
+  ]);
+  return [{ path: banks + wisps, paint, isDiffuse: true }];
 }
 
 function drawHalo({ scene, palette }: DrawingContext): Shape[] {
@@ -125,45 +126,44 @@ function drawHalo({ scene, palette }: DrawingContext): Shape[] {
 function drawRibbons(context: DrawingContext): Shape[] {
   const { scene, random } = context;
   const phase = random(0, Math.PI * 2);
-  const traceRibbon = (baseY: number, height: number): string => {
-    const lowerEdge = sampleRange(41, (fraction): Point => [
+  const edges = [60, 102].map((baseY) =>
+    sampleRange(48, (fraction): Point => [
       fraction * FRAME_WIDTH,
-      baseY - fraction * 34 + Math.sin(fraction * 8 + phase + baseY / 40) * 13,
-    ]);
-    const upperEdge = lowerEdge.map(([x, y]): Point => [
-      x,
-      y - height * Math.sin(x / 105 + phase + baseY) ** 2,
-    ]);
-    return traceBand(upperEdge, lowerEdge);
+      baseY - fraction * 30 + Math.sin(fraction * 8 + phase + baseY / 40) * 12,
+    ]),
+  );
+  const isAurora = isMoonlit(scene.light);
+  const traceRibbon = (edge: Point[], height: number): string => {
+    const getHeight = (x: number): number => height * Math.sin(x / 105 + edge[0][1]) ** 2;
+    return traceBand(
+      edge.map(([x, y]): Point => [x, y - getHeight(x)]),
+      edge,
+    );
   };
-  const cloudColor = getCloudColor(context);
-  const colors = isMoonlit(scene.light)
-    ? ['#8F8CFF', '#4FE0D0', '#9CFFCB']
-    : [cloudColor, cloudColor, cloudColor];
-  return [38, 20, 7].map((height, index) => ({
-    path: traceRibbon(62, height) + traceRibbon(106, height * 0.7),
-    paint: colors[index],
-    opacity: 0.18 + index * 0.09,
+  return AURORA_BANDS.map(({ height, color, opacity }) => ({
+    path: edges.map((edge) => traceRibbon(edge, height)).join(''),
+    paint: isAurora ? color : getCloudColor(context),
+    opacity,
     isDiffuse: true,
   }));
 }
 
+/** Uneven, overlapping shafts, since evenly spaced rays would read as a flag. */
 function drawRays({ scene, palette, random }: DrawingContext): Shape[] {
   const origin: Point = [SUN_X, SUN_DISCS[scene.light].y];
-  const path = repeatPath(9, (fraction) => {
-    const angle = interpolate(-2.85, -0.3, fraction) + random(-0.04, 0.04);
-    const spread = random(0.04, 0.085);
-    return tracePolygon([
-      origin,
-      movePoint(origin, angle - spread, 300),
-      movePoint(origin, angle + spread, 300),
-    ]);
-  });
-  const paint = createVerticalGradient('rays', 0, origin[1], [
-    [palette.sun, 0.04],
-    [palette.sun, 0.55],
+  const paint = createVerticalGradient('rays', 10, origin[1], [
+    [palette.sun, 0],
+    [palette.sun, 0.42],
   ]);
-  return [{ path, paint, isDiffuse: true }];
+  const traceRay = (angle: number, spread: number): string =>
+    tracePolygon([origin, movePoint(origin, angle - spread, 260), movePoint(origin, angle + spread, 260)]);
+  return [0.2, 0.05].map((maxSpread) => ({
+    path: repeatPath(4, (fraction) =>
+      traceRay(interpolate(-2.5, -0.65, fraction) + random(-0.18, 0.18), maxSpread * random(0.45, 1)),
+    ),
+    paint,
+    isDiffuse: true,
+  }));
 }
 
 const WEATHER_RENDERERS: Record<Sky, (context: DrawingContext) => Shape[]> = {

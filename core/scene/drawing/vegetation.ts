@@ -40,15 +40,18 @@ export const traceBroadleaf: TreeTracer = ([x, y], height, random) => {
   if (height < MIN_DETAILED_HEIGHT)
     return traceEllipse(x, y - height * 0.3, height * random(0.18, 0.42), height * 0.38);
 
-  const crown = repeatPath(18, (fraction, index) => {
-    const reach = Math.sin(interpolate(0.1, 2.5, fraction)) * random(0.09, 0.19) * (index % 2 ? 1 : -1);
+  const crown = repeatPath(30, (fraction, index) => {
+    const reach =
+      Math.sin(interpolate(0.05, 2.6, fraction ** 1.2)) * random(0.06, 0.12) * (index % 2 ? 1 : -1);
+    const radius = height * random(0.03, 0.05);
     return traceEllipse(
       x + reach * height,
-      y - height * interpolate(0.82, 0.3, fraction),
-      height * random(0.06, 0.1),
+      y - height * interpolate(0.93, 0.2, fraction),
+      radius,
+      radius * 1.5,
     );
   });
-  const center = traceEllipse(x, y - height * 0.54, height * 0.15, height * 0.27);
+  const center = traceEllipse(x, y - height * 0.53, height * 0.09, height * 0.38);
   return crown + center + traceBlade([x, y + 2], [x, y - height * 0.7], height * 0.07);
 };
 

@@ -48,14 +48,14 @@ export function drawWater({ scene, palette, materials, random }: DrawingContext)
       path: traceRectangle(0, HORIZON_Y, FRAME_WIDTH, FRAME_HEIGHT - HORIZON_Y),
       paint: createVerticalGradient('water', HORIZON_Y, FRAME_HEIGHT, [
         [shallowColor, 0.42],
-        [palette.sky, 0.46],
+        [mixColors(palette.sky, deepColor, 0.3), 0.48],
         [deepColor, 0.72],
       ]),
     },
     {
       path: traceRipples(rippleCount, 1.8, random),
-      paint: mixColors(palette.sky, palette.farLand, 0.3),
-      opacity: 0.6,
+      paint: mixColors(palette.sky, palette.horizon, 0.2),
+      opacity: 0.45,
     },
     {
       path: traceRipples(rippleCount / 2, 0.7, random) + traceGlitter(random),

@@ -1,39 +1,41 @@
 import {
   interpolate,
+  type Point,
   repeatPath,
   sampleRange,
   traceDome,
   traceEllipse,
-  traceLine,
+  tracePolygon,
   traceRectangle,
 } from '@/core/scene/drawing/paths';
 import type { MotifArt } from '@/core/scene/motifs/motifArt';
 
-const ARCH_JOINTS = repeatPath(13, (fraction) => {
-  const angle = interpolate(0.14, Math.PI - 0.14, fraction);
-  return traceLine(
-    [0, 5].map((depth) => [48 + Math.cos(angle) * (25 + depth), -Math.sin(angle) * (22 + depth)]),
-  );
+const ARCH_STONE_COUNT = 13;
+
+const ARCH_STONES = repeatPath(ARCH_STONE_COUNT, (_, index) => {
+  const getCorner = (position: number, depth: number): Point => {
+    const angle = ((index + position) / ARCH_STONE_COUNT) * Math.PI;
+    return [48 + Math.cos(angle) * (24.8 + depth), -Math.sin(angle) * (21.8 + depth)];
+  };
+  return tracePolygon([getCorner(0.06, 0), getCorner(0.94, 0), getCorner(0.94, 6.5), getCorner(0.06, 6.5)]);
 });
 
 export const BRIDGE: MotifArt = {
   habitat: 'shore',
-  bounds: { left: -4, top: -40, right: 116, bottom: 4 },
+  bounds: { left: 0, top: -38, right: 104, bottom: 4 },
   parts: [
     {
-      material: 'woodShade',
-      strokeWidth: 1.3,
+      material: 'red',
+      strokeWidth: 1.6,
       path: 'M-8 -19C14 -23 26 -39 48 -39C70 -39 82 -22 102 -16M-8 -11V-21M6 -15V-25.5M20 -22V-33M34 -28V-39M48 -30V-41M62 -28V-38.5M76 -21V-31.5M89 -13V-23.5M102 -8V-18',
-    },
-    { material: 'stoneShade', path: 'M22 0A26 23 0 0 1 74 0H68A22 20 0 0 0 24 0Z' },
-    {
-      material: 'stone',
-      path: 'M-12 0V-11C14 -15 26 -31.5 48 -31.5C70 -31.5 82 -14 106 -8V0H73A25 22 0 0 0 23 0Z',
     },
     {
       material: 'stoneShade',
-      strokeWidth: 0.7,
-      path: ARCH_JOINTS + 'M18 0A30 27 0 0 1 78 0M2 -10H9M7 -6H14M11 -14H17M82 -11H88M84 -6H92',
+      path: 'M-12 0V-11C14 -15 26 -31.5 48 -31.5C70 -31.5 82 -14 106 -8V0H73A25 22 0 0 0 23 0Z',
+    },
+    {
+      material: 'stone',
+      path: ARCH_STONES + 'M3 -11h7v3h-7ZM8 -6.5h7v3h-7ZM11 -15.5h7v3h-7ZM80 -13h6v3h-6ZM82 -8h7v3h-7Z',
     },
     { material: 'grass', path: 'M84 0Q94 -11 106 -10Q118 -9 126 0Z' },
     {

@@ -1,4 +1,12 @@
-import { interpolate, type Point, repeatPath, traceDome, traceEllipse } from '@/core/scene/drawing/paths';
+import {
+  interpolate,
+  type Point,
+  repeatPath,
+  traceDome,
+  traceEllipse,
+  traceLens,
+  traceLine,
+} from '@/core/scene/drawing/paths';
 import { tracePine } from '@/core/scene/drawing/vegetation';
 import { createWake, type MotifArt } from '@/core/scene/motifs/motifArt';
 import { createRandom } from '@/core/scene/random';
@@ -9,41 +17,70 @@ function tracePines(pines: [...base: Point, height: number][]): string {
 }
 
 // prettier-ignore
-const PATH_PINES = tracePines([[-78, -6, 40], [-64, -3, 30], [-52, -2, 20], [-56, -44, 19], [-66, -39, 23], [44, -6, 20], [53, -3, 16]]);
+const PATH_PINES = tracePines([[-78, -8, 46], [-65, -5, 34], [-54, -4, 22], [-56, -62, 13], [-62, -59, 15], [-68, -57, 11], [20, -27, 17], [27, -22, 12]]);
+
+/** Posts that shrink as they follow the path uphill: the base and the height of each. */
+// prettier-ignore
+const FENCE_POSTS = [[44, -3, 10], [33, -10, 8.5], [20, -14.5, 7.5], [7, -17.5, 6.5], [-4, -20.5, 5.5]];
+
+function traceFence(): string {
+  const posts = FENCE_POSTS.map(([x, y, height]) => `M${x} ${y}v${-height}`);
+  const rails = [0.4, 0.8].map((level) =>
+    traceLine(FENCE_POSTS.map(([x, y, height]) => [x, y - height * level])),
+  );
+  return [...posts, ...rails].join('');
+}
 
 export const PATH: MotifArt = {
   habitat: 'hillside',
-  bounds: { left: -44, top: -90, right: 46, bottom: 0 },
+  bounds: { left: -44, top: -70, right: 44, bottom: -2 },
   parts: [
-    {
-      material: 'grass',
-      path: 'M-112 0V-34C-80 -36 -62 -46 -44 -60C-28 -73 -12 -77 2 -68C22 -55 34 -16 76 0Z',
-    },
-    {
-      material: 'grassShade',
-      opacity: 0.6,
-      path: 'M-112 0V-34C-80 -36 -62 -46 -44 -60Q-32 -70 -20 -72.5C-36 -62 -36 -50 -52 -38Q-36 -40 -28 -36C-44 -28 -38 -12 -20 0Z',
-    },
+    { material: 'grassShade', path: 'M-112 0V-46C-80 -50 -60 -70 -34 -70C-8 -70 6 -42 50 -8V0Z' },
+    { material: 'grass', path: 'M-112 0V-28C-70 -30 -44 -50 -12 -47C18 -44 36 -14 72 0Z' },
+    { material: 'grassHighlight', path: 'M-112 0V-36C-84 -38 -60 -32 -30 -29C10 -25 50 -14 80 0Z' },
     {
       material: 'sand',
-      path: 'M-6 0C6 -6 22 -11 16 -16C10 -20 -24 -20 -23 -31C-22 -41 8 -42 6 -48C4 -52 -21 -52 -20 -59C-19 -65 -8 -66 -11 -72.5H-8.5C-4 -65 -15 -63 -15 -59.5C-14 -55.5 11 -56 12 -48C13 -38 -13 -37 -13 -31.5C-12 -26 26 -29 32 -18C35 -11 28 -5 24 0Z',
+      path: 'M2 0C10 -7 -8 -10 -20 -15C-34 -21 -30 -27 -18 -31C-8 -34 2 -36 -2 -40C-6 -44 -20 -45 -32 -49C-46 -54 -34 -58 -26 -61C-20 -64 -28 -67 -34 -70H-32C-22 -67 -16 -63 -24 -59.5C-32 -56 -36 -54 -28 -51.5C-16 -48 2 -47 5 -40C7 -33 -6 -31 -13 -27C-20 -22 -6 -19 8 -16C26 -12 38 -7 38 0Z',
     },
     {
       material: 'pine',
       path:
         PATH_PINES +
-        'M-112 0V-7Q-60 -8 -30 -3.5Q-16 -4 -7 0ZM26 0Q44 -6 62 -4L78 0ZM-10.5 -90H-9.3V-72H-10.5Z' +
-        traceDome(0, -31, 4, 4) +
-        traceDome(5, -31, 3, 2.6) +
-        traceDome(-26, -48, 4, 3.5),
+        'M-112 0V-9Q-60 -9 -30 -3.5Q-12 -4 1 0ZM40 0Q52 -5 66 -3L82 0Z' +
+        traceDome(-40, -2, 7, 7) +
+        traceDome(56, -2, 5, 6),
     },
-    { material: 'woodShade', path: 'M-15 -2V-19H-13.2V-2ZM-20 -17.5H-8L-5 -15L-8 -12.5H-20Z' },
-    { material: 'red', path: 'M-9.3 -90Q-3 -90 4 -86.5Q-3 -85 -9.3 -82Z' },
+    { material: 'woodShade', strokeWidth: 1, path: traceFence() + 'M-22 -2V-22M-21.4 -2V-22' },
+    { material: 'red', path: 'M-28 -20.5H-15L-12 -18L-15 -15.5H-28Z' },
   ],
 };
 
 // prettier-ignore
 const WATERFALL_PINES = tracePines([[-78, -82, 32], [-64, -83, 24], [-48, -82, 29], [-34, -80, 18], [25, -76, 18], [48, -28, 17]]);
+
+function traceWhiteWater(): string {
+  const random = createRandom('white-water');
+  const streams = repeatPath(24, (fraction) => {
+    const getPoint = (drop: number): Point => [
+      interpolate(-11, 12, fraction) * (1 + drop ** 1.4 * 0.7),
+      interpolate(-76, 0, drop),
+    ];
+    const startDrop = Math.max(0, random(-0.2, 0.7));
+    return traceLens(
+      getPoint(startDrop),
+      getPoint(Math.min(1, startDrop + random(0.3, 0.65))),
+      random(1.2, 3),
+    );
+  });
+  const foam = repeatPath(16, (fraction) => {
+    const height = 2 + Math.sin(fraction * Math.PI) * random(3, 9);
+    return traceDome(interpolate(-30, 34, fraction), 0.5, 2 + height * 0.5, height);
+  });
+  const spray = repeatPath(14, (fraction) =>
+    traceEllipse(interpolate(-30, 35, fraction), -random(7, 19), random(0.4, 1)),
+  );
+  return streams + foam + spray;
+}
 
 export const WATERFALL: MotifArt = {
   habitat: 'hillside',
@@ -70,26 +107,8 @@ export const WATERFALL: MotifArt = {
         traceDome(-96, 0, 18, 22) +
         traceDome(38, 0, 9, 7),
     },
-    {
-      material: 'cascade',
-      path: 'M-13 -75Q0 -78 13 -75Q16 -62 15.5 -44Q21 -42 22 -32L24 0H-21L-19 -34Q-18 -41 -14.5 -43Q-15 -62 -13 -75Z',
-    },
-    {
-      material: 'white',
-      path:
-        'M-13 -75Q0 -78 13 -75L13.5 -54L10.5 -69L8 -47L5 -68L2 -56L-1 -70L-4 -46L-7 -68L-11 -52ZM-17 -39Q-14 -47 -8 -43Q-3 -48 3 -44Q10 -48 15 -44Q20 -42 20.5 -36L21 -12L16 -35L13 -6L9 -35L5 -18L2 -36L-2 -4L-6 -35L-10 -16L-13 -35L-17.5 -10Z' +
-        repeatPath(8, (fraction, index) =>
-          traceDome(
-            interpolate(-25, 28, fraction),
-            0.5,
-            6.5,
-            5 + Math.sin(fraction * Math.PI) * 3 + (index % 2) * 2.5,
-          ),
-        ) +
-        traceEllipse(-28, -12, 1) +
-        traceEllipse(30, -14, 1.2) +
-        traceEllipse(35, -9, 0.8),
-    },
+    { material: 'cascade', path: 'M-13 -75Q0 -78 13 -75C17 -58 17 -30 24 0H-19C-15 -28 -16 -58 -13 -75Z' },
+    { material: 'white', opacity: 0.9, path: traceWhiteWater() },
     createWake(92),
   ],
 };

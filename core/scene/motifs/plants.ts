@@ -61,27 +61,27 @@ function createWildflowers(): MotifArt {
   const random = createRandom('wildflowers');
   // prettier-ignore
   const [lupins, daisies, poppies]: Point[][] = [
-    [[-27, -40], [-6, -54], [19, -45]],
-    [[-37, -21], [-16, -39], [8, -36], [33, -25], [-7, -14], [17, -11]],
-    [[-23, -17], [-4, -28], [21, -23], [8, -51]],
+    [[-40, -26], [-25, -42], [-6, -54], [19, -43], [35, -27]],
+    [[-46, -11], [-32, -21], [-16, -38], [8, -35], [29, -16], [-8, -13], [43, -9]],
+    [[-21, -16], [-3, -26], [19, -25], [8, -50], [11, -10]],
   ];
   const stems = [...lupins, ...daisies, ...poppies].map(([x, y]) =>
-    traceBlade([x * 0.75, 2], [x, y - 2], 1.7),
+    traceBlade([x * 0.88, 2], [x, y - 2], 1.7),
   );
   const leaves = repeatPath(24, (fraction) => {
-    const x = interpolate(-32, 28, fraction);
-    return traceBlade([x, 3], [x * 1.15 + random(-9, 9), -random(8, 24)], 2.6);
+    const x = interpolate(-44, 40, fraction);
+    return traceBlade([x, 3], [x + random(-9, 9), -random(6, 20)], 2.2);
   });
   const traceCenters = (centers: Point[]): string =>
     centers.map(([x, y]) => traceEllipse(x, y, 1.8)).join('');
-  const buttercups = repeatPath(9, (fraction) =>
-    traceEllipse(interpolate(-36, 32, fraction), -random(2, 11), 1.5),
+  const buttercups = repeatPath(16, (fraction) =>
+    traceEllipse(interpolate(-48, 44, fraction), random(-8, 4), 1.3),
   );
   return {
     habitat: 'land',
-    bounds: { left: -42, top: -62, right: 39, bottom: 3 },
+    bounds: { left: -44, top: -62, right: 42, bottom: 3 },
     parts: [
-      { material: 'pine', path: stems.join('') + leaves },
+      { material: 'grassShade', path: stems.join('') + leaves },
       { material: 'lilac', path: lupins.map(traceLupin).join('') },
       { material: 'red', path: poppies.map(tracePoppy).join('') },
       { material: 'white', path: daisies.map((center) => tracePetals(center, 9, 7, 2.6)).join('') },
@@ -113,7 +113,7 @@ function createReeds(): MotifArt {
         path:
           traceLeaves(11) + stems.map(({ x, tipX, tipY }) => traceBlade([x, 0], [tipX, tipY], 1.8)).join(''),
       },
-      { material: 'grass', path: traceLeaves(8) },
+      { material: 'grassHighlight', path: traceLeaves(8) },
       {
         material: 'woodShade',
         strokeWidth: 3.6,
