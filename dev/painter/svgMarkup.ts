@@ -30,15 +30,40 @@ function formatShape({ path, paint, opacity = 1, strokeWidth, transform = '' }: 
   return `<path d="${path}" transform="${transform}" ${style}/>`;
 }
 
-function formatDocument(shapes: Shape[], body: string, width: number): string {
-  const size = `width="${width}" height="${(width * FRAME_HEIGHT) / FRAME_WIDTH}" viewBox="0 0 ${FRAME_WIDTH} ${FRAME_HEIGHT}"`;
-  return `<svg xmlns="http://www.w3.org/2000/svg" ${size}><defs>${getGradients(shapes).map(formatGradient).join('')}</defs>${body}</svg>`;
+/** A rectangle of the frame, in pixels. */
+export interface Region {
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+}
+
+function formatGroup(shapes: Shape[], transform = ''): string {
+  return `<g transform="${transform}">${shapes.map(formatShape).join('')}</g>`;
+}
+
+function formatDocument(
+  shapes: Shape[],
+  body: string,
+  { left, top, width, height }: Region,
+  scale: number,
+): string {
+  const viewBox = [left, top, width, height].map((pixels) => pixels / scale).join(' ');
+  const definitions = `<defs>${getGradients(shapes).map(formatGradient).join('')}</defs>`;
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="${viewBox}">${definitions}${body}</svg>`;
+}
+
+/** `scale` is the number of pixels per frame unit. */
+export function getFrameRegion(scale: number): Region {
+  return { left: 0, top: 0, width: FRAME_WIDTH * scale, height: FRAME_HEIGHT * scale };
+}
+
+export function formatShapeSvg(shape: Shape, scale: number, region = getFrameRegion(scale)): string {
+  return formatDocument([shape], formatShape(shape), region, scale);
 }
 
 /** An SVG document of the whole drawing, as the app renders it. */
-export function formatDrawingSvg(drawing: Drawing, width: number): string {
-  const formatGroup = (shapes: Shape[], transform = ''): string =>
-    `<g transform="${transform}">${shapes.map(formatShape).join('')}</g>`;
+export function formatDrawingSvg(drawing: Drawing, scale: number): string {
   const groups = [
     ...drawing.layers.map(({ shapes, waterline }) =>
       waterline === undefined ? '' : formatGroup(shapes, getMirrorTransform(waterline)),
@@ -46,9 +71,6 @@ export function formatDrawingSvg(drawing: Drawing, width: number): string {
     formatGroup(drawing.water),
     ...drawing.layers.map(({ shapes }) => formatGroup(shapes)),
   ];
-  return formatDocument(
-    getShapes(drawing),
-    `<g transform="${drawing.isFlipped ? FLIP_TRANSFORM : ''}">${groups.join('')}</g>`,
-    width,
-  );
+  const body = `<g transform="${drawing.isFlipped ? FLIP_TRANSFORM : ''}">${groups.join('')}</g>`;
+  return formatDocument(getShapes(drawing), body, getFrameRegion(scale), scale);
 }
