@@ -1,0 +1,24 @@
+import { loadContent } from '@/content/build/loadContent';
+import { seedLogins } from '@/dev/server/seedLogins';
+import { createStandIns } from '@/dev/server/standIns';
+import { getDatabasePath, openDatabase } from '@/server/database/openDatabase';
+import { exitWithError } from '@/server/exitWithError';
+import { createLogger } from '@/server/logger';
+import { readSettings } from '@/server/settings';
+import { publishAtStart, startServer } from '@/server/startServer';
+
+async function main(): Promise<void> {
+  const settings = readSettings({
+    HOST: 'localhost',
+    DATA_DIR: '.data/dev',
+    LOG_LEVEL: 'warn',
+    ...process.env,
+  });
+  const logger = createLogger(settings.LOG_LEVEL);
+  const database = openDatabase(getDatabasePath(settings.DATA_DIR));
+  publishAtStart(database, loadContent(), logger);
+  await seedLogins(database);
+  await startServer({ database, settings, services: createStandIns(), logger });
+}
+
+main().catch(exitWithError);

@@ -1,0 +1,4 @@
+export function exitWithError(error: Error): never {
+  console.error(error.message);
+  process.exit(1);
+}

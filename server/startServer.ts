@@ -1,0 +1,59 @@
+import { once } from 'node:events';
+import { createServer, type Server } from 'node:http';
+import type { AddressInfo } from 'node:net';
+
+import type { Database } from 'better-sqlite3';
+import type { Logger } from 'pino';
+
+import type { Content } from '@/core/contentExport';
+import { publishContent, PublishError } from '@/server/content/publishContent';
+import type { AppDependencies } from '@/server/context';
+import { createApp } from '@/server/createApp';
+import { SECOND_MS } from '@/server/durations';
+
+/** Longer than the usual 60 s of a reverse proxy, so that the proxy never reuses a closing connection. */
+const KEEP_ALIVE_TIMEOUT_MS = 65 * SECOND_MS;
+const SHUTDOWN_TIMEOUT_MS = 8 * SECOND_MS;
+const IDLE_CHECK_INTERVAL_MS = 50;
+
+/** A refused publish is logged, not fatal: the content published earlier is still valid. */
+export function publishAtStart(database: Database, content: Content, logger: Logger): void {
+  try {
+    const { testIds, articleIds, warnings } = publishContent(database, content);
+    logger.info({ testCount: testIds.length, articleCount: articleIds.length }, 'published content');
+    for (const warning of warnings) logger.warn(warning);
+  } catch (error) {
+    if (!(error instanceof PublishError)) throw error;
+    logger.error(error.message);
+  }
+}
+
+async function closeServer(server: Server): Promise<void> {
+  server.close();
+  // close() ends only the connections that are idle when it is called.
+  const idleTimer = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+  const shutdownTimer = setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+  await once(server, 'close');
+  clearInterval(idleTimer);
+  clearTimeout(shutdownTimer);
+}
+
+/** Listens until SIGINT or SIGTERM, then finishes the requests in progress, closes the database and exits. */
+export async function startServer(dependencies: AppDependencies): Promise<void> {
+  const { database, settings, logger } = dependencies;
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, createApp(dependencies));
+  await once(server.listen(settings.PORT, settings.HOST), 'listening');
+
+  async function handleSignal(): Promise<void> {
+    if (!server.listening) return;
+    await closeServer(server);
+    database.close();
+    logger.info('stopped');
+    process.exit(0);
+  }
+  process.on('SIGINT', handleSignal);
+  process.on('SIGTERM', handleSignal);
+
+  const { port } = server.address() as AddressInfo;
+  logger.info({ url: `http://${settings.HOST}:${port}` }, 'listening');
+}
