@@ -34,9 +34,11 @@ module.exports = defineConfig([
   ...Object.entries(ALLOWED_IMPORTS).map(([directory, allowed]) =>
     restrictImports([`${directory}/**`], [directory, ...allowed]),
   ),
-  restrictImports(['core/**'], ['core'], [
-    { regex: '^(?!@/|\\./|zod$|dayjs)', message: 'core/ has no React and no I/O.' },
-  ]),
+  restrictImports(
+    ['core/**'],
+    ['core'],
+    [{ regex: '^(?!@/|\\./|zod$|dayjs)', message: 'core/ has no React and no I/O.' }],
+  ),
   restrictImports(['index.ts', 'startApp.tsx'], ALLOWED_IMPORTS.app),
   // These entry points publish the repository's packs to the server's database.
   restrictImports(['server/main.ts', 'content/tool/commands/publish.ts'], ['server', 'content', 'core']),
@@ -49,5 +51,5 @@ module.exports = defineConfig([
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
   },
-  { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
 ]);

@@ -30,7 +30,10 @@ function sortByItemOrder(pack: TestPack, answers: Answer[]): Answer[] {
 export function buildResult(pack: TestPack, { attempt, answers }: AttemptWithAnswers): Result {
   if (!attempt.completedAt) throw new Error(`attempt ${attempt.id} has no completedAt`);
   const orderedAnswers = sortByItemOrder(pack, answers);
-  const scoring = scoreAnswers(pack, orderedAnswers.map(({ value }) => value));
+  const scoring = scoreAnswers(
+    pack,
+    orderedAnswers.map(({ value }) => value),
+  );
   const portrait = pack.test.types.find(({ code }) => code === scoring.typeCode);
   const topScales = rankScales(pack, scoring.scores).slice(0, MAX_SCENE_CUE_COUNT);
 

@@ -1,6 +1,20 @@
 export const TYPE_CODES = [
-  'ESTJ', 'ESTP', 'ESFJ', 'ESFP', 'ENTJ', 'ENTP', 'ENFJ', 'ENFP',
-  'ISTJ', 'ISTP', 'ISFJ', 'ISFP', 'INTJ', 'INTP', 'INFJ', 'INFP',
+  'ESTJ',
+  'ESTP',
+  'ESFJ',
+  'ESFP',
+  'ENTJ',
+  'ENTP',
+  'ENFJ',
+  'ENFP',
+  'ISTJ',
+  'ISTP',
+  'ISFJ',
+  'ISFP',
+  'INTJ',
+  'INTP',
+  'INFJ',
+  'INFP',
 ] as const;
 
 export type TypeCode = (typeof TYPE_CODES)[number];

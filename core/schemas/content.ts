@@ -42,7 +42,10 @@ export const typePortraitSchema = z.object({
   blindSpots: z.array(textSchema).min(1),
   work: textSchema,
   relationships: textSchema,
-  motifs: z.array(z.object({ motif: motifIdSchema, trait: textSchema })).min(2).max(4),
+  motifs: z
+    .array(z.object({ motif: motifIdSchema, trait: textSchema }))
+    .min(2)
+    .max(4),
 });
 
 /** The part of a test that every user receives, whatever their access. */
@@ -119,7 +122,10 @@ export const categorySchema = z.object({
   parts: z.array(z.object({ categoryId: textSchema, reverse: z.boolean() })),
   group: textSchema.optional(),
   /** Present on the axes of a `type4` test. A tie goes to the first pole. */
-  poles: z.array(z.object({ letter: z.string().length(1), name: textSchema })).length(2).optional(),
+  poles: z
+    .array(z.object({ letter: z.string().length(1), name: textSchema }))
+    .length(2)
+    .optional(),
   norms: normsSchema.optional(),
 });
 
@@ -134,7 +140,10 @@ export const itemSchema = z.object({
   scale: z.enum(ANSWER_SCALES),
   prompt: textSchema.optional(),
   pole: z.string().length(1).optional(),
-  pair: z.array(z.object({ text: textSchema, pole: z.enum(['high', 'low']) })).length(2).optional(),
+  pair: z
+    .array(z.object({ text: textSchema, pole: z.enum(['high', 'low']) }))
+    .length(2)
+    .optional(),
   support: z.object({ topic: supportTopicSchema, answers: z.array(z.int()).min(1) }).optional(),
 });
 

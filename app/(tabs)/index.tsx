@@ -1,0 +1,53 @@
+import { Redirect, router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AreaGrid } from '@/components/home/AreaGrid';
+import { HomeHeader } from '@/components/home/HomeHeader';
+import { LatestResultCard } from '@/components/home/LatestResultCard';
+import { OpenAttempts } from '@/components/home/OpenAttempts';
+import { StarterCard } from '@/components/home/StarterCard';
+import { Screen, ScreenBody } from '@/components/kit/Screen';
+import { SectionTitle } from '@/components/kit/SectionTitle';
+import { TestRow } from '@/components/library/TestRow';
+import { useTestStatuses } from '@/components/library/useTestStatuses';
+import { useIsNewcomer } from '@/components/welcome/useIsNewcomer';
+import { getAreaProgress, suggestNextTest } from '@/core/library';
+import { useTests } from '@/store/content';
+import { useResults } from '@/store/results';
+import { useTier } from '@/store/useSessionStore';
+
+export default function HomeScreen(): ReactElement {
+  const { t } = useTranslation('home');
+  const tests = useTests();
+  const results = useResults();
+  const tier = useTier();
+  const getStatus = useTestStatuses();
+  if (useIsNewcomer()) return <Redirect href="/welcome" />;
+
+  const latestResult = results.at(0);
+  const unstartedTests = tests.filter((test) => getStatus(test).answeredCount === undefined);
+  const suggestedTest = suggestNextTest(unstartedTests, results, tier);
+
+  return (
+    <Screen edges={['top']}>
+      <HomeHeader />
+      <ScreenBody>
+        {latestResult && <LatestResultCard result={latestResult} />}
+        {!latestResult && suggestedTest?.isStarter && <StarterCard test={suggestedTest} />}
+        <OpenAttempts />
+        <SectionTitle title={t('areas.title')} />
+        <AreaGrid areas={getAreaProgress(tests, results)} />
+        {latestResult && suggestedTest && (
+          <>
+            <SectionTitle
+              title={t('suggestion.title')}
+              link={{ label: t('suggestion.seeAll'), onPress: () => router.navigate('/tests') }}
+            />
+            <TestRow test={suggestedTest} {...getStatus(suggestedTest)} />
+          </>
+        )}
+      </ScreenBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,55 @@
+import { Redirect } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Screen } from '@/components/kit/Screen';
+import { TestGate } from '@/components/library/TestGate';
+import { ItemPage } from '@/components/runner/ItemPage';
+import { RunnerHeader } from '@/components/runner/RunnerHeader';
+import { SectionBreak } from '@/components/runner/SectionBreak';
+import { useRunner } from '@/components/runner/useRunner';
+import { getResumeIndex } from '@/core/attempts';
+import { getResultId } from '@/core/ids';
+import type { TestPack } from '@/core/schemas/content';
+import { goBack } from '@/lib/navigation';
+import { useHardwareBack } from '@/lib/useHardwareBack';
+import { useKeyboardShortcuts } from '@/lib/useKeyboardShortcuts';
+import { useResult } from '@/store/results';
+
+function TestRunner({ pack }: { pack: TestPack }): ReactElement {
+  const { test } = pack;
+  const runner = useRunner(pack);
+  const { attempt, itemIndex, isSectionBreak, hasSaveFailed, showItem } = runner;
+  const result = useResult(getResultId(runner.attemptId));
+
+  const showPrevious = itemIndex > 0 ? (): void => showItem(itemIndex - 1) : undefined;
+  // Never passes the first unanswered item. From a breather, that is the item after it.
+  const showNext = (): void => showItem(Math.min(itemIndex + 1, getResumeIndex(attempt, test.itemCount)));
+
+  useHardwareBack(showPrevious);
+  useKeyboardShortcuts({ ArrowLeft: showPrevious, ArrowRight: showNext });
+
+  if (result) return <Redirect href={`/result/${result.id}`} />;
+
+  return (
+    <Screen>
+      <RunnerHeader
+        test={test}
+        attempt={attempt}
+        itemOrder={itemIndex + 1}
+        isSaved={attempt !== undefined && !hasSaveFailed}
+        onBack={showPrevious ?? goBack}
+        onExit={goBack}
+      />
+      {isSectionBreak ? (
+        <SectionBreak test={test} nextItemOrder={itemIndex + 1} onContinue={showNext} />
+      ) : (
+        <ItemPage pack={pack} runner={runner} />
+      )}
+    </Screen>
+  );
+}
+
+export default function RunnerScreen(): ReactElement {
+  // A version published mid-attempt remounts the runner, which then restarts with the message.
+  return <TestGate>{(pack) => <TestRunner key={pack.test.version} pack={pack} />}</TestGate>;
+}

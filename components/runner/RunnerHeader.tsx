@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/kit/AppText';
+import { Icon } from '@/components/kit/Icon';
+import { Meter } from '@/components/kit/Meter';
+import { TextLink } from '@/components/kit/TextLink';
+import type { StoredAttempt } from '@/core/attempts';
+import { estimateMinutesLeft } from '@/core/pace';
+import type { Test } from '@/core/schemas/content';
+import { listStamps } from '@/core/stamps';
+
+interface RunnerHeaderProps {
+  test: Test;
+  attempt: StoredAttempt | undefined;
+  itemOrder: number;
+  isSaved: boolean;
+  onBack: () => void;
+  onExit: () => void;
+}
+
+export function RunnerHeader({
+  test,
+  attempt,
+  itemOrder,
+  isSaved,
+  onBack,
+  onExit,
+}: RunnerHeaderProps): ReactElement {
+  const { t } = useTranslation(['runner', 'common']);
+  const minutes = estimateMinutesLeft(test, listStamps(attempt?.answers ?? {}));
+  const status = itemOrder === test.itemCount ? t('lastItem') : t('minutesLeft', { minutes });
+
+  return (
+    <View className="gap-2 px-4 pb-2 pt-2">
+      <View className="flex-row justify-between">
+        <TextLink label={t('common:back')} icon="chevron-back" onPress={onBack} />
+        <TextLink label={t('exit')} onPress={onExit} />
+      </View>
+      <Meter fraction={itemOrder / test.itemCount} accent={test.areaId} label={t('progress')} />
+      <View className="flex-row items-center gap-1">
+        <AppText variant="detail" tone="quiet" className="grow">
+          {t('position', { order: itemOrder, total: test.itemCount })}
+        </AppText>
+        {isSaved && <Icon name="checkmark-circle" tone="done" size={15} />}
+        <AppText variant="detail" tone="quiet" className="shrink">
+          {isSaved ? t('saved', { status }) : status}
+        </AppText>
+      </View>
+    </View>
+  );
+}

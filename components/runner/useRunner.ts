@@ -1,0 +1,69 @@
+import { useRef, useState } from 'react';
+
+import { getResumeIndex, type AttemptState, type StoredAttempt } from '@/core/attempts';
+import type { TestPack } from '@/core/schemas/content';
+import { createRecordId } from '@/lib/ids';
+import { reportUnexpectedError } from '@/store/api';
+import { readAttemptState, saveAnswer } from '@/store/attempts';
+import { playHaptic } from '@/store/haptics';
+import { useRecordStore } from '@/store/useRecordStore';
+
+interface RunnerPage {
+  itemIndex: number;
+  /** The breather before the item is showing. */
+  isSectionBreak?: boolean;
+  hasSaveFailed?: boolean;
+}
+
+export interface Runner extends RunnerPage {
+  attemptId: string;
+  /** Undefined until the first answer. */
+  attempt: StoredAttempt | undefined;
+  initialState: AttemptState;
+  submitAnswer: (value: number) => Promise<void>;
+  showItem: (itemIndex: number) => void;
+}
+
+function getNextPage({ test }: TestPack, attempt: StoredAttempt, itemIndex: number): RunnerPage {
+  const resumeIndex = getResumeIndex(attempt, test.itemCount);
+  const nextIndex = itemIndex + 1 < test.itemCount ? itemIndex + 1 : resumeIndex;
+  const startsSection = test.sections.some(({ firstItem }) => firstItem === nextIndex + 1);
+  return { itemIndex: nextIndex, isSectionBreak: startsSection && nextIndex === resumeIndex };
+}
+
+export function useRunner(pack: TestPack): Runner {
+  const [initialState] = useState(() => readAttemptState(pack.test));
+  const resumedAttempt = initialState.kind === 'resume' ? initialState.attempt : undefined;
+  const [attemptId] = useState(() => resumedAttempt?.id ?? createRecordId());
+  const [page, setPage] = useState<RunnerPage>(() => ({
+    itemIndex: getResumeIndex(resumedAttempt, pack.test.itemCount),
+  }));
+  const attempt = useRecordStore(({ attempts }): StoredAttempt | undefined => attempts[attemptId]);
+  const isSavingRef = useRef(false);
+
+  // The page turns only after the write, so whatever the person has seen accepted is stored.
+  const submitAnswer = async (value: number): Promise<void> => {
+    if (isSavingRef.current) return;
+    isSavingRef.current = true;
+    try {
+      const savedAttempt = await saveAnswer({ pack, attemptId, itemOrder: page.itemIndex + 1, value });
+      const isComplete = savedAttempt.status === 'completed';
+      playHaptic(isComplete ? 'completion' : 'choice');
+      if (!isComplete) setPage(getNextPage(pack, savedAttempt, page.itemIndex));
+    } catch (error) {
+      reportUnexpectedError(error);
+      setPage({ itemIndex: page.itemIndex, hasSaveFailed: true });
+    } finally {
+      isSavingRef.current = false;
+    }
+  };
+
+  return {
+    ...page,
+    attemptId,
+    attempt,
+    initialState,
+    submitAnswer,
+    showItem: (itemIndex) => setPage({ itemIndex }),
+  };
+}

@@ -1,0 +1,26 @@
+import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { useMemo, type ReactElement } from 'react';
+
+import { useTheme } from '@/components/kit/theme';
+
+export function RootStack(): ReactElement {
+  const { scheme, palette, isMotionReduced } = useTheme();
+  const navigationTheme = useMemo(() => {
+    const { page, card, ink, line, accents } = palette;
+    const colors = {
+      ...DefaultTheme.colors,
+      background: page,
+      card,
+      text: ink,
+      border: line,
+      primary: accents.action.color,
+    };
+    return { ...DefaultTheme, dark: scheme === 'dark', colors };
+  }, [scheme, palette]);
+
+  return (
+    <ThemeProvider value={navigationTheme}>
+      <Stack screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }} />
+    </ThemeProvider>
+  );
+}

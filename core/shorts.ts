@@ -1,0 +1,32 @@
+import { rankScales, type ScoredScale } from '@/core/ranking';
+import type { Short, TestPack } from '@/core/schemas/content';
+import type { Result } from '@/core/schemas/records';
+import type { StampedMap } from '@/core/stamps';
+
+/** The completed Shorts of one result, keyed by Short id. `id` is the result's id. */
+export interface ResultShortProgress {
+  id: string;
+  completed: StampedMap<true>;
+}
+
+type ResultOutcome = Pick<Result, 'scores' | 'supportFlags'>;
+
+function getBandShorts(pack: TestPack, { category, band }: ScoredScale): Short[] {
+  return pack.shorts.filter(({ categoryId, bandId }) => categoryId === category.id && bandId === band.id);
+}
+
+/** The Shorts that a result unlocks: safety advice first, then by what stands out. */
+export function selectShorts(pack: TestPack, { scores, supportFlags }: ResultOutcome): Short[] {
+  const flaggedCategoryIds = new Set(supportFlags.map(({ categoryId }) => categoryId));
+  const fearsPartner = supportFlags.some(({ topic }) => topic === 'partner-fear');
+  const shorts = rankScales(pack, scores)
+    .flatMap((scale) => getBandShorts(pack, scale))
+    .filter((short) => !(fearsPartner && short.confronts));
+
+  const flaggedShorts = shorts.filter(({ categoryId }) => flaggedCategoryIds.has(categoryId));
+  return [
+    ...flaggedShorts.filter(({ kind }) => kind === 'action'),
+    ...flaggedShorts.filter(({ kind }) => kind === 'insight'),
+    ...shorts.filter(({ categoryId }) => !flaggedCategoryIds.has(categoryId)),
+  ];
+}

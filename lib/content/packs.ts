@@ -1,0 +1,47 @@
+import { catalogueSchema, testPackSchema, type Catalogue, type TestPack } from '@/core/schemas/content';
+import type { ApiClient } from '@/lib/api/apiClient';
+import { listCacheNames, readCache, removeCache, writeCache } from '@/lib/content/contentCache';
+import { STARTER_CONTENT } from '@/lib/content/starterContent';
+
+const CATALOGUE_CACHE_NAME = 'catalogue';
+
+// The revision is part of the cache name, so that finding outdated packs reads no values.
+function getPackPrefix(testId: string): string {
+  return `packs/${testId}/`;
+}
+
+/** The revision of the pack on this device, or 0 when there is none. */
+export async function getStoredRevision(testId: string): Promise<number> {
+  const prefix = getPackPrefix(testId);
+  const cachedRevisions = (await listCacheNames(prefix)).map((name) => Number(name.slice(prefix.length)));
+  const starterTest = STARTER_CONTENT.pack.test;
+  return Math.max(testId === starterTest.id ? starterTest.revision : 0, ...cachedRevisions);
+}
+
+export async function readStoredPack(testId: string): Promise<TestPack | undefined> {
+  const cachedPack = await readCache<TestPack>(getPackPrefix(testId) + (await getStoredRevision(testId)));
+  return cachedPack ?? (testId === STARTER_CONTENT.pack.test.id ? STARTER_CONTENT.pack : undefined);
+}
+
+/** The old revision is removed only after the new one has been validated and stored. */
+export async function downloadPack(api: ApiClient, testId: string): Promise<TestPack> {
+  const { data } = await api({ method: 'GET', url: `/content/packs/${encodeURIComponent(testId)}` });
+  const pack = testPackSchema.parse(data);
+  const cacheName = getPackPrefix(testId) + pack.test.revision;
+  if (await writeCache(cacheName, pack)) {
+    const outdatedNames = (await listCacheNames(getPackPrefix(testId))).filter((name) => name !== cacheName);
+    await Promise.all(outdatedNames.map(removeCache));
+  }
+  return pack;
+}
+
+export async function readStoredCatalogue(): Promise<Catalogue> {
+  return (await readCache<Catalogue>(CATALOGUE_CACHE_NAME)) ?? STARTER_CONTENT.catalogue;
+}
+
+export async function downloadCatalogue(api: ApiClient): Promise<Catalogue> {
+  const { data } = await api({ method: 'GET', url: '/content/catalogue' });
+  const catalogue = catalogueSchema.parse(data);
+  await writeCache(CATALOGUE_CACHE_NAME, catalogue);
+  return catalogue;
+}

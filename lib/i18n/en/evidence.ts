@@ -1,0 +1,3 @@
+export const evidence = {
+  levels: { validated: 'Validated', 'research-based': 'Research-based', reflection: 'For reflection' },
+} as const;

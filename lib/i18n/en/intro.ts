@@ -1,0 +1,31 @@
+export const intro = {
+  questions: 'questions',
+  minutes: '{{count}} min',
+  pause: 'pause any time',
+  answerScale: 'answer scale',
+  scales: {
+    likert5: '5-point',
+    likert7: '7-point',
+    frequency4: '4-point',
+    binary: 'Yes or no',
+    pair: 'Either-or',
+  },
+  guidance: {
+    title: 'Before you start',
+    audience: 'Who it’s for',
+    instructions: 'How to answer',
+    options: 'Your choices',
+    pairOptions: 'Two statements at a time. Choose the one that is more like you.',
+  },
+  disclaimer: 'For self-understanding. A screening test is not a diagnosis, and nor is any other test here.',
+  start: 'Start',
+  resume: 'Resume',
+  resumeDetail: '{{answered}} of {{total}} answered and saved',
+  restart: 'Start again',
+  startOver: {
+    link: 'Start over',
+    title: 'Start over?',
+    message_one: 'You will begin at the first question, without your answer so far.',
+    message_other: 'You will begin at the first question, without your {{count}} answers so far.',
+  },
+} as const;

@@ -1,0 +1,1 @@
+export const painting = {} as const;

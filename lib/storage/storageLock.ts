@@ -1,0 +1,8 @@
+let lastTask: Promise<unknown> = Promise.resolve();
+
+/** Runs read-modify-write tasks one at a time. */
+export function withStorageLock<T>(task: () => Promise<T>): Promise<T> {
+  const outcome = lastTask.then(task, task);
+  lastTask = outcome;
+  return outcome;
+}

@@ -1,0 +1,19 @@
+import '@expo/metro-runtime';
+import './global.css';
+
+import { registerRootComponent } from 'expo';
+import { ExpoRoot } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { provideServices, type AppServices } from '@/lib/services';
+
+const routes = require.context('./app', true, /\.tsx$/);
+
+function App(): ReactElement {
+  return <ExpoRoot context={routes} />;
+}
+
+export function startApp(services: AppServices): void {
+  provideServices(services);
+  registerRootComponent(App);
+}

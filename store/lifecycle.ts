@@ -1,0 +1,89 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { addNetworkStateListener } from 'expo-network';
+import { AppState, type AppStateStatus } from 'react-native';
+
+import type { User } from '@/core/schemas/records';
+import { readJson } from '@/lib/storage/deviceStorage';
+import { observeExternalChanges } from '@/lib/storage/externalChanges';
+import { ensureFormatVersion } from '@/lib/storage/formatVersion';
+import { USER_KEY } from '@/lib/storage/storageKeys';
+import { reportUnexpectedError } from '@/store/api';
+import { abandonStaleAttempts, restoreMissingResults } from '@/store/attempts';
+import { loadCatalogue, refreshContent } from '@/store/content';
+import { endSession, refreshUser, restoreSession } from '@/store/session';
+import { startClock, stopClock } from '@/store/useClockStore';
+import { loadPreferences } from '@/store/usePreferenceStore';
+import { getRepository } from '@/store/useRecordStore';
+import { selectIsSessionExpired, useSessionStore, type SessionState } from '@/store/useSessionStore';
+import { stopSync, syncNow, useSyncStore } from '@/store/useSyncStore';
+
+/** Lets the first screen paint before the network code loads. */
+const LAUNCH_REFRESH_DELAY_MS = 300;
+
+/** Fills the stores from device storage, without the network. Rejects if storage cannot be read. */
+export async function loadDeviceState(): Promise<void> {
+  await ensureFormatVersion(AsyncStorage);
+  await Promise.all([loadPreferences(), loadCatalogue(), restoreSession()]);
+}
+
+async function refreshFromServer(): Promise<void> {
+  const hasLiveSession = useSessionStore.getState().token !== undefined;
+  if (hasLiveSession) await Promise.all([syncNow(), refreshUser().catch(reportUnexpectedError)]);
+  await restoreMissingResults().catch(reportUnexpectedError);
+  await refreshContent().catch(reportUnexpectedError);
+  await abandonStaleAttempts().catch(reportUnexpectedError);
+}
+
+function handleSessionChange(session: SessionState, previous: SessionState): void {
+  if (session.isAccountDeleted && !previous.isAccountDeleted) {
+    endSession('discard').catch(reportUnexpectedError);
+  } else if (selectIsSessionExpired(session)) {
+    stopSync();
+  } else if (session.token !== previous.token || session.user?.isPremium !== previous.user?.isPremium) {
+    // Deferred until activateSession has also switched the repository and started sync.
+    queueMicrotask(refreshFromServer);
+  }
+}
+
+function handleAppStateChange(status: AppStateStatus): void {
+  focusManager.setFocused(status === 'active');
+  if (status === 'background') void syncNow();
+  if (status !== 'active') return;
+  startClock();
+  void refreshFromServer();
+}
+
+function handleConnectivityChange({ isConnected }: { isConnected?: boolean }): void {
+  const isDeviceOnline = isConnected !== false;
+  onlineManager.setOnline(isDeviceOnline);
+  useSyncStore.setState({ isDeviceOnline });
+  if (isDeviceOnline) void refreshFromServer();
+}
+
+async function handleExternalChange(key: string): Promise<void> {
+  if (key !== USER_KEY) return getRepository().reloadKey(key);
+  const storedUser = await readJson<User>(AsyncStorage, USER_KEY);
+  if (storedUser?.id !== useSessionStore.getState().user?.id) await restoreSession();
+}
+
+/** Keeps the stores current while the app runs. Call after loadDeviceState. Returns the stop function. */
+export function startBackgroundWork(): () => void {
+  startClock();
+  const launchTimer = setTimeout(refreshFromServer, LAUNCH_REFRESH_DELAY_MS);
+  const unsubscribeSession = useSessionStore.subscribe(handleSessionChange);
+  const unsubscribeStorage = observeExternalChanges((key) =>
+    handleExternalChange(key).catch(reportUnexpectedError),
+  );
+  const appStateSubscription = AppState.addEventListener('change', handleAppStateChange);
+  const networkSubscription = addNetworkStateListener(handleConnectivityChange);
+
+  return () => {
+    stopClock();
+    clearTimeout(launchTimer);
+    unsubscribeSession();
+    unsubscribeStorage();
+    appStateSubscription.remove();
+    networkSubscription.remove();
+  };
+}

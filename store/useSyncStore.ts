@@ -1,0 +1,58 @@
+import { create } from 'zustand';
+
+import { getApiErrorCode } from '@/lib/api/ApiError';
+import type { RecordRepository } from '@/lib/records/RecordRepository';
+import { requeueRejectedEntries } from '@/lib/sync/push';
+import { synchroniseRecords } from '@/lib/sync/synchronise';
+import { SyncScheduler } from '@/lib/sync/SyncScheduler';
+import { getApi, reportUnexpectedError } from '@/store/api';
+import { getRepository } from '@/store/useRecordStore';
+
+interface SyncStatus {
+  isDeviceOnline: boolean;
+  /** Why the last sync failed; undefined after a success. */
+  failure?: 'offline' | 'error';
+}
+
+export const useSyncStore = create<SyncStatus>(() => ({ isDeviceOnline: true }));
+
+let scheduler: SyncScheduler | undefined;
+
+/** Binds sync to `repository` and the current session. */
+export function startSync(repository: RecordRepository): void {
+  stopSync();
+  const api = getApi();
+  const startedScheduler: SyncScheduler = new SyncScheduler(async (scope) => {
+    let failure: SyncStatus['failure'];
+    try {
+      await synchroniseRecords(repository, api, scope);
+    } catch (error) {
+      failure = getApiErrorCode(error) === 'offline' ? 'offline' : 'error';
+      reportUnexpectedError(error);
+      throw error;
+    } finally {
+      if (scheduler === startedScheduler) useSyncStore.setState({ failure });
+    }
+  });
+  scheduler = startedScheduler;
+}
+
+export function stopSync(): void {
+  scheduler?.stop();
+  scheduler = undefined;
+  useSyncStore.setState({ failure: undefined });
+}
+
+export function schedulePush(): void {
+  scheduler?.schedulePush();
+}
+
+/** Resolves when the attempt ends, whether or not it succeeded. Does nothing without a live session. */
+export async function syncNow(): Promise<void> {
+  await scheduler?.runNow();
+}
+
+export async function retryRejectedWrites(): Promise<void> {
+  await requeueRejectedEntries(getRepository());
+  await syncNow();
+}
