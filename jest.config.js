@@ -10,4 +10,12 @@ const nodeProject = {
   transformIgnorePatterns: ['/node_modules/(?!jose/)'],
 };
 
-module.exports = { projects: [nodeProject], testTimeout: 120_000 };
+const nativeProjects = ['ios', 'android'].map((platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/test/native/**/*.test.{ts,tsx}'],
+  setupFiles: ['<rootDir>/test/native/setup.js'],
+  moduleNameMapper,
+}));
+
+module.exports = { projects: [nodeProject, ...nativeProjects], testTimeout: 120_000 };
