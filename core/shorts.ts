@@ -11,7 +11,10 @@ export interface ResultShortProgress {
 
 type ResultOutcome = Pick<Result, 'scores' | 'supportFlags'>;
 
-function getBandShorts(pack: TestPack, { category, band }: ScoredScale): Short[] {
+export function getBandShorts(
+  pack: TestPack,
+  { category, band }: Pick<ScoredScale, 'category' | 'band'>,
+): Short[] {
   return pack.shorts.filter(({ categoryId, bandId }) => categoryId === category.id && bandId === band.id);
 }
 

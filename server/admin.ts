@@ -1,6 +1,8 @@
 import { Command } from 'commander';
 
+import { paintTypes } from '@/server/ai/visuals/paintTypes';
 import { createBackup } from '@/server/database/createBackup';
+import { getDatabasePath, openDatabase } from '@/server/database/openDatabase';
 import { exitWithError } from '@/server/exitWithError';
 import { readSettings } from '@/server/settings';
 
@@ -14,6 +16,16 @@ program
     const { DATA_DIR } = readSettings(process.env);
     createBackup(DATA_DIR, backupDirectory);
     console.log(`Backed up ${DATA_DIR} to ${backupDirectory}`);
+  });
+
+program
+  .command('paint-types')
+  .description('paint the scenes of the 16 types ahead of time, with the model at IMAGE_MODEL_URL')
+  .action(async () => {
+    const settings = readSettings(process.env);
+    const database = openDatabase(getDatabasePath(settings.DATA_DIR));
+    await paintTypes(database, settings, (typeCode, { visualUrl }) => console.log(typeCode, visualUrl));
+    database.close();
   });
 
 program.parseAsync().catch(exitWithError);

@@ -3,6 +3,8 @@ import express, { type Express } from 'express';
 
 import { createAccountRouter } from '@/server/accounts/accountRouter';
 import { createAuthRouter } from '@/server/accounts/authRouter';
+import { createNotesRouter } from '@/server/ai/notes/notesRouter';
+import { createVisualsRouter } from '@/server/ai/visuals/visualsRouter';
 import { createBillingRouter } from '@/server/billing/billingRouter';
 import { createBilling } from '@/server/billing/createBilling';
 import { createContentRouter } from '@/server/content/contentRouter';
@@ -44,6 +46,8 @@ export function createApp(dependencies: AppDependencies): Express {
   app.use(createAuthRouter(context));
   app.use(createAccountRouter(context));
   app.use(createBillingRouter(context));
+  app.use(createVisualsRouter(context));
+  app.use(createNotesRouter(context));
   app.use(rejectUnknownRoute, createErrorHandler(logger));
   return app;
 }

@@ -1,3 +1,7 @@
+import type { NoteWriter } from '@/server/ai/notes/noteWriter';
+import { createTextModel } from '@/server/ai/notes/textModel';
+import { createImageModel } from '@/server/ai/visuals/imageModel';
+import type { Painter } from '@/server/ai/visuals/painter';
 import { createAppStore } from '@/server/billing/appStore';
 import { createGooglePlay } from '@/server/billing/googlePlay';
 import type { Stores } from '@/server/billing/store';
@@ -12,6 +16,8 @@ export interface Services {
   mailer?: Mailer;
   identityProviders: IdentityProviders;
   stores: Stores;
+  painter?: Painter;
+  noteWriter?: NoteWriter;
 }
 
 export function createServices(settings: Settings): Services {
@@ -25,5 +31,7 @@ export function createServices(settings: Settings): Services {
       apple: settings.appStore && createAppStore(settings.appStore),
       google: settings.googlePlay && createGooglePlay(settings.googlePlay),
     },
+    painter: settings.imageModel && createImageModel(settings.imageModel),
+    noteWriter: settings.textModel && createTextModel(settings.textModel),
   };
 }

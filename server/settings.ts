@@ -3,6 +3,13 @@ import { readFileSync } from 'node:fs';
 
 import * as z from 'zod';
 
+import {
+  imageModelSchema,
+  type ImageModelSettings,
+  textModelSchema,
+  type TextModelSettings,
+} from '@/server/ai/modelSettings';
+
 type Environment = Record<string, string | undefined>;
 
 const textSchema = z.string('must be set');
@@ -88,6 +95,8 @@ export interface Settings extends BaseSettings {
   appleSignIn?: AppleSignInSettings;
   appStore?: AppStoreSettings;
   googlePlay?: GooglePlaySettings;
+  imageModel?: ImageModelSettings;
+  textModel?: TextModelSettings;
 }
 
 function parseVariables<Schema extends z.ZodObject>(schema: Schema, variables: Environment): z.infer<Schema> {
@@ -118,5 +127,7 @@ export function readSettings(environment: Environment): Settings {
     appleSignIn: parseFeature(appleSignInSchema, variables),
     appStore: parseFeature(appStoreSchema, variables),
     googlePlay: parseFeature(googlePlaySchema, variables),
+    imageModel: parseFeature(imageModelSchema, variables),
+    textModel: parseFeature(textModelSchema, variables),
   };
 }

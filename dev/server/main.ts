@@ -18,7 +18,7 @@ async function main(): Promise<void> {
   const database = openDatabase(getDatabasePath(settings.DATA_DIR));
   publishAtStart(database, loadContent(), logger);
   await seedLogins(database);
-  await startServer({ database, settings, services: createStandIns(), logger });
+  await startServer({ database, settings, services: createStandIns(settings), logger });
 }
 
 main().catch(exitWithError);

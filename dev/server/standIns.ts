@@ -1,9 +1,12 @@
 import { emailSchema } from '@/core/schemas/account';
+import { templateNoteWriter } from '@/dev/noteWriter';
+import { watercolorPainter } from '@/dev/painter/watercolorPainter';
 import { createInvalidPurchaseError, type Store, type Subscription } from '@/server/billing/store';
 import { ApiError } from '@/server/http/ApiError';
 import type { IdentityProvider } from '@/server/identity/identityProvider';
 import type { Mailer } from '@/server/mailer';
-import type { Services } from '@/server/services';
+import { createServices, type Services } from '@/server/services';
+import type { Settings } from '@/server/settings';
 
 const consoleMailer: Mailer = {
   async sendMail({ to, subject, text }) {
@@ -29,8 +32,12 @@ export async function parseDevReceipt(receipt: string): Promise<Subscription> {
 
 const devStore: Store = { verifyPurchase: parseDevReceipt, fetchSubscription: parseDevReceipt };
 
-export function createStandIns(): Services {
+/** A model server that `settings` names is used instead of its stand-in. */
+export function createStandIns(settings: Settings): Services {
+  const { painter = watercolorPainter, noteWriter = templateNoteWriter } = createServices(settings);
   return {
+    painter,
+    noteWriter,
     mailer: consoleMailer,
     identityProviders: { apple: devIdentityProvider, google: devIdentityProvider },
     stores: { apple: devStore, google: devStore },

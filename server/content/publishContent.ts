@@ -2,6 +2,7 @@ import type { Database } from 'better-sqlite3';
 
 import type { Content } from '@/core/contentExport';
 import type { Article, TestPack } from '@/core/schemas/content';
+import { savePublishedBands } from '@/server/ai/publishedBands';
 import { readContent } from '@/server/content/publishedContent';
 import { findVersionConflict, isJsonEqual } from '@/server/content/revisionRules';
 import { getStatement } from '@/server/database/statements';
@@ -83,6 +84,7 @@ function savePack(database: Database, pack: TestPack): void {
     database,
     'INSERT INTO test_packs (test_id, revision, version, pack_json) VALUES (?, ?, ?, ?)',
   ).run(id, revision, version, JSON.stringify(pack));
+  savePublishedBands(database, pack);
 }
 
 function saveArticle(database: Database, article: Article): void {

@@ -19,6 +19,9 @@ export const RATE_LIMITS = {
   failedLoginsPerEmail: { limit: 100, windowMs: HOUR_MS },
   resetMailsPerEmail: { limit: 5, windowMs: HOUR_MS },
   billingRequestsPerUser: { limit: 60, windowMs: MINUTE_MS },
+  guestVisualRequestsPerAddress: { limit: 600, windowMs: 10 * MINUTE_MS },
+  visualJobsPerCaller: { limit: 30, windowMs: HOUR_MS },
+  noteRequestsPerUser: { limit: 30, windowMs: HOUR_MS },
 } satisfies Record<string, RateLimit>;
 
 export type RateLimits = typeof RATE_LIMITS;

@@ -66,7 +66,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
   const app = createApp({
     database,
     settings,
-    services: { ...createStandIns(), mailer, ...options.services },
+    services: { ...createStandIns(settings), mailer, ...options.services },
     logger: createLogger('info', { write: (line) => logLines.push(line) }),
     rateLimits: { ...HIGH_RATE_LIMITS, ...options.rateLimits },
     webDirectory: options.webDirectory,
