@@ -86,14 +86,17 @@ export function splitFrontMatter(text: string): { frontMatter: string; body: str
   return match ? { frontMatter: match[1], body: match[2].replaceAll('\r\n', '\n').trim() } : undefined;
 }
 
+export function assertValidId(file: string, id: string): void {
+  if (slugSchema.safeParse(id).success) return;
+  throw createFileError(
+    file,
+    `"${id}" cannot be a name. Use small letters, digits and hyphens, with a letter first.`,
+  );
+}
+
 export function readArticleSource(file: string): Located<ArticleSource> {
   const id = getSourceId(file);
-  if (!slugSchema.safeParse(id).success) {
-    throw createFileError(
-      file,
-      'Rename the file, using small letters, digits and hyphens, with a letter first.',
-    );
-  }
+  assertValidId(file, id);
   const parts = splitFrontMatter(readTextFile(file));
   if (!parts?.body) {
     throw createFileError(

@@ -15,10 +15,12 @@ import {
   typePortraitSchema,
 } from '@/core/schemas/content';
 
-const textSchema = z.string().trim().min(1);
+export const MAX_SCALE_KEY_LENGTH = 40;
+
 const scaleKeySchema = z
   .string()
-  .regex(/^[A-Za-z][\w-]{0,39}$/, 'must start with a letter and hold up to 40 letters, digits and hyphens.');
+  .max(MAX_SCALE_KEY_LENGTH)
+  .regex(/^[A-Za-z][\w-]*$/, 'must be made of letters, digits and hyphens, starting with a letter.');
 
 const insightSourceSchema = shortSchema.pick({ title: true, body: true }).strict();
 
@@ -89,7 +91,10 @@ export const testSourceSchema = z.strictObject({
   minutes: testSchema.shape.estMinutes,
   scoring: testSchema.shape.scoringMethod,
   centred: z.boolean().default(false),
-  answers: z.strictObject({ scale: testSchema.shape.answerScale, labels: z.array(textSchema).default([]) }),
+  answers: z.strictObject({
+    scale: testSchema.shape.answerScale,
+    labels: z.array(testSchema.shape.answerOptions.element.shape.label).default([]),
+  }),
   evidence: evidenceSourceSchema,
   published: z
     .strictObject({ form: z.enum(FORM_IDS), scales: z.array(z.enum(FACET_KEYS)).min(1).optional() })

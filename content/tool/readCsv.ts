@@ -54,13 +54,13 @@ function findHeader(text: string, rateHeader: RateHeader): { delimiter: string; 
 
 /** Reads a table as spreadsheets save it, skipping title rows and empty rows and trimming cells. */
 export function readCsv(file: string, rateHeader: RateHeader): CsvTable {
-  const text = readTextFile(file);
+  const text = readTextFile(file).replace(/\r\n?/g, '\n');
   const layout = findHeader(text, rateHeader);
   if (!layout) throw createFileError(file, 'The file is empty. Save the sheet that holds the table as CSV.');
   const { delimiter, header } = layout;
 
-  const { data, errors } = parse<string[]>(text, { delimiter, transform: (cell) => cell.trim() });
-  const rows = data.map((cells, index) => ({ number: index + 1, cells }));
+  const { data, errors } = parse<string[]>(text, { delimiter });
+  const rows = data.map((cells, index) => ({ number: index + 1, cells: cells.map((cell) => cell.trim()) }));
   if (errors.length > 0) {
     throw createRowError(
       file,

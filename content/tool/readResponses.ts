@@ -5,12 +5,16 @@ import { createRowError, type CsvRow, type CsvTable, parseRows, readCsv } from '
 import { ANSWER_VALUES } from '@/core/answerScales';
 import { getKeyedItems, type PackStructure } from '@/core/scoring';
 
-/** Spreadsheets may format the answer 4 as "4.0" or "4,00". */
-const WHOLE_NUMBER = /^\d+([.,]0{1,2})?$/;
 const NUMBERED_HEADING = /^\D{0,24}(\d+)$/;
 
-function countFilledCells(cells: string[]): number {
-  return cells.filter(Boolean).length;
+/** Spreadsheets may format the answer 4 as "4.0" or "4,00". */
+function parseNumber(cell: string): number {
+  return cell ? Number(cell.replace(',', '.')) : Number.NaN;
+}
+
+/** A title row is narrower than the header, even when it is padded with empty cells. */
+function getRowWidth(cells: string[]): number {
+  return cells.findLastIndex(Boolean) + 1;
 }
 
 /**
@@ -21,7 +25,7 @@ function findAnswerColumns(headings: string[]): number[] {
   const columns = headings.flatMap((heading, index) => (heading ? [{ heading, index }] : []));
   const numberedColumns = columns
     .map(({ heading, index }) => ({ index, order: Number(NUMBERED_HEADING.exec(heading)?.[1]) }))
-    .filter(({ order }) => order > 0)
+    .filter(({ order }) => !Number.isNaN(order))
     .sort((a, b) => a.order - b.order);
   const isNumbered =
     numberedColumns.length > 0 && numberedColumns.every(({ order }, rank) => order === rank + 1);
@@ -48,8 +52,8 @@ function findItemColumns({ file, header }: CsvTable, test: ResolvedTest): number
 /** Without this, a file that lacks a header would silently lose its first person. */
 function assertHasHeader({ file, header }: CsvTable): void {
   const headings = header.cells.filter(Boolean);
-  const numbers = headings.filter((heading) => WHOLE_NUMBER.test(heading));
-  const areItemNumbers = numbers.every((heading, index) => Number(heading) === index + 1);
+  const numbers = headings.map(parseNumber).filter(Number.isFinite);
+  const areItemNumbers = numbers.every((number, index) => number === index + 1);
   if (numbers.length > headings.length / 2 && !areItemNumbers) {
     throw createRowError(
       file,
@@ -62,7 +66,7 @@ function assertHasHeader({ file, header }: CsvTable): void {
 function parseAnswers(table: CsvTable, row: CsvRow, columns: number[], answerValues: number[]): number[] {
   return columns.map((column) => {
     const cell = row.cells[column] ?? '';
-    const value = WHOLE_NUMBER.test(cell) ? Number.parseInt(cell, 10) : Number.NaN;
+    const value = parseNumber(cell);
     if (answerValues.includes(value)) return value;
     const cause = cell ? `holds "${cell}"` : 'is empty';
     throw createRowError(
@@ -75,7 +79,7 @@ function parseAnswers(table: CsvTable, row: CsvRow, columns: number[], answerVal
 
 /** Each person's answers, in item order. For a file that holds only the published form, they stop where it ends. */
 export function readResponses(file: string, test: ResolvedTest): number[][] {
-  const table = readCsv(file, countFilledCells);
+  const table = readCsv(file, getRowWidth);
   assertHasHeader(table);
   const columns = findItemColumns(table, test);
   const answerValues = ANSWER_VALUES[test.source.value.answers.scale];

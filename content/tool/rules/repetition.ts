@@ -5,15 +5,11 @@ import { FORM_IDS, getPublishedItems } from '@/content/build/publishedForms';
 import type { ItemSource, ShortSource } from '@/content/build/sourceSchemas';
 import { getNormalizedWords, normalizeText } from '@/content/build/words';
 import { formatFileName } from '@/content/tool/formatting';
+import { getItemWording } from '@/content/tool/itemWording';
 import { locateAllBands, locateItems, locateShorts } from '@/content/tool/rules/locateContent';
 
 const RUN_LENGTH = 7;
 const MAX_SHORTS_PER_RUN = 3;
-
-/** Ignores the order of a pair's statements. */
-export function getItemWording({ text, pair = [] }: Pick<ItemSource, 'text' | 'pair'>): string {
-  return normalizeText([text, ...pair.map((statement) => statement.text).sort()].join(' '));
-}
 
 function checkDuplicateItems(items: Located<ItemSource>[]): Problem[] {
   return findDuplicates(items, ({ value }) => getItemWording(value)).map(({ original, duplicate }) =>

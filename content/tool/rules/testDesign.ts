@@ -3,15 +3,11 @@ import { icons as ionicons } from '@iconify-json/ion';
 import type { CompiledTest, ContentBuild } from '@/content/build/buildContent';
 import { type Located, type Problem, reportUnless } from '@/content/build/problems';
 import type { TestSource } from '@/content/build/sourceSchemas';
+import { estimateMinutes, SECONDS_PER_ITEM } from '@/content/tool/estimateMinutes';
 import { formatCount } from '@/content/tool/formatting';
 import { locateItems, locateOwnScales } from '@/content/tool/rules/locateContent';
 
 const MIN_SCALE_ITEM_COUNT = 3;
-const SECONDS_PER_ITEM = { min: 4, usual: 7, max: 14 };
-
-export function estimateMinutes(itemCount: number, secondsPerItem = SECONDS_PER_ITEM.usual): number {
-  return Math.ceil((itemCount * secondsPerItem) / 60);
-}
 
 function countItems(test: TestSource, scaleKey: string): number {
   return test.items.filter(({ scale }) => scale === scaleKey).length;
