@@ -1,0 +1,12 @@
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import type { SharedFile } from '@/lib/sharing/sharedFile';
+
+/** Opens the system's share sheet. The file stays in the cache, since Android's target app may read it later. */
+export async function shareFile({ name, mimeType, content, encoding }: SharedFile): Promise<void> {
+  const file = new File(Paths.cache, name);
+  file.create({ overwrite: true });
+  file.write(content, { encoding });
+  await shareAsync(file.uri, { mimeType });
+}
