@@ -1,1 +1,14 @@
-export const settings = {} as const;
+export const settings = {
+  title: 'Settings',
+  appearance: {
+    title: 'Appearance',
+    theme: 'Theme',
+    themes: { light: 'Light', dark: 'Dark', system: 'System' },
+    textSize: 'Text size',
+    textSizes: { small: 'Small', standard: 'Medium', large: 'Large' },
+    motion: 'Less motion',
+    motionDetail: 'Keep screens and charts still',
+    haptics: 'Haptics',
+    hapticsDetail: 'A light tap when you answer',
+  },
+} as const;
