@@ -1,1 +1,3 @@
-export const result = {} as const;
+export const result = {
+  actions: { openShorts: 'Open Shorts' },
+} as const;
