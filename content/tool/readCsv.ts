@@ -8,7 +8,8 @@ import {
 } from '@/content/build/problems';
 import { readTextFile } from '@/content/build/readTextFile';
 
-const DELIMITERS = [',', ';', '\t', '|'];
+/** Tried before the comma, which such files may hold as a decimal separator. */
+const OTHER_DELIMITERS = ['\t', ';', '|'];
 const MAX_HEADER_ROW_NUMBER = 20;
 const MAX_REPORTED_ROW_COUNT = 20;
 
@@ -28,47 +29,51 @@ export interface CsvTable {
 /** Rates how much a row looks like the header. The first row with the highest rating is taken. */
 type RateHeader = (cells: string[]) => number;
 
-export function createRowError(file: string, row: CsvRow, message: string): ContentError {
+export function createRowError(file: string, row: Pick<CsvRow, 'number'>, message: string): ContentError {
   return new ContentError([{ file, path: [], line: row.number, message: `Row ${row.number}: ${message}` }]);
 }
 
-function normalizeHeaderCells(cells: string[]): string[] {
-  return cells.map((cell) => cell.trim().toLowerCase());
+function parseFirstRows(text: string, delimiter: string): CsvRow[] {
+  const { data } = parse<string[]>(text, { delimiter, preview: MAX_HEADER_ROW_NUMBER });
+  return toFilledRows(data);
 }
 
-// Papa Parse guesses a delimiter from the evenness of the first rows, which title rows upset.
-function findHeader(text: string, rateHeader: RateHeader): { delimiter: string; header: CsvRow } | undefined {
-  const candidates = DELIMITERS.flatMap((delimiter) =>
-    parse<string[]>(text, { delimiter, preview: MAX_HEADER_ROW_NUMBER, fastMode: false }).data.map(
-      (cells, index) => ({
-        delimiter,
-        header: { number: index + 1, cells: normalizeHeaderCells(cells) },
-      }),
-    ),
-  );
-  return candidates
-    .filter(({ header }) => header.cells.some(Boolean))
-    .sort((a, b) => rateHeader(b.header.cells) - rateHeader(a.header.cells))
+function toFilledRows(records: string[][]): CsvRow[] {
+  return records
+    .map((cells, index) => ({ number: index + 1, cells: cells.map((cell) => cell.trim()) }))
+    .filter(({ cells }) => cells.some(Boolean));
+}
+
+function findHeader(rows: CsvRow[], rateHeader: RateHeader): CsvRow | undefined {
+  return rows
+    .map(({ number, cells }) => ({ number, cells: cells.map((cell) => cell.toLowerCase()) }))
+    .sort((a, b) => rateHeader(b.cells) - rateHeader(a.cells))
     .at(0);
+}
+
+/** Papa Parse's own guess relies on the evenness of the first rows, which title rows upset. */
+function isDelimitedBy(text: string, delimiter: string, rateHeader: RateHeader): boolean {
+  const splitRows = parseFirstRows(text, delimiter).filter(({ cells }) => cells.length > 1);
+  const header = findHeader(splitRows, rateHeader);
+  return header !== undefined && rateHeader(header.cells) > 0 && splitRows.length > 1;
 }
 
 /** Reads a table as spreadsheets save it, skipping title rows and empty rows and trimming cells. */
 export function readCsv(file: string, rateHeader: RateHeader): CsvTable {
   const text = readTextFile(file).replace(/\r\n?/g, '\n');
-  const layout = findHeader(text, rateHeader);
-  if (!layout) throw createFileError(file, 'The file is empty. Save the sheet that holds the table as CSV.');
-  const { delimiter, header } = layout;
+  const delimiter = OTHER_DELIMITERS.find((candidate) => isDelimitedBy(text, candidate, rateHeader)) ?? ',';
+  const header = findHeader(parseFirstRows(text, delimiter), rateHeader);
+  if (!header) throw createFileError(file, 'The file is empty. Save the sheet that holds the table as CSV.');
 
   const { data, errors } = parse<string[]>(text, { delimiter });
-  const rows = data.map((cells, index) => ({ number: index + 1, cells: cells.map((cell) => cell.trim()) }));
   if (errors.length > 0) {
     throw createRowError(
       file,
-      rows[errors[0].row ?? 0],
+      { number: (errors[0].row ?? 0) + 1 },
       'a quotation mark is not closed. Close or remove it.',
     );
   }
-  return { file, header, rows: rows.slice(header.number).filter(({ cells }) => cells.some(Boolean)) };
+  return { file, header, rows: toFilledRows(data).filter(({ number }) => number > header.number) };
 }
 
 function assertRowFitsHeader({ file, header }: CsvTable, row: CsvRow): void {

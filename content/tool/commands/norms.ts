@@ -24,13 +24,16 @@ function formatTable(scales: NormsSource['scales']): string[] {
   );
 }
 
+function serializeEntries(record: object, indent: string): string {
+  return Object.entries(record)
+    .filter(([, value]) => value !== undefined)
+    .map(([key, value]) => `${indent}${JSON.stringify(key)}: ${JSON.stringify(value)}`)
+    .join(',\n');
+}
+
 /** One scale a line, which keeps the file short and its diffs readable. */
 function serializeNorms({ scales, ...sample }: NormsSource): string {
-  const formatEntries = (record: object, indent: string): string =>
-    Object.entries(record)
-      .map(([key, value]) => `${indent}${JSON.stringify(key)}: ${JSON.stringify(value)}`)
-      .join(',\n');
-  return `{\n${formatEntries(sample, '  ')},\n  "scales": {\n${formatEntries(scales, '    ')}\n  }\n}\n`;
+  return `{\n${serializeEntries(sample, '  ')},\n  "scales": {\n${serializeEntries(scales, '    ')}\n  }\n}\n`;
 }
 
 function assertScoresVary(responsesFile: string, key: string, { frequencies }: ScaleStatistics): void {
