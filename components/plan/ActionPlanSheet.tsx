@@ -1,0 +1,43 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/kit/AppText';
+import { PillButton } from '@/components/kit/PillButton';
+import { Sheet } from '@/components/kit/Sheet';
+import { ActionCard } from '@/components/plan/ActionCard';
+import { addToPlan } from '@/components/plan/addToPlan';
+import { dismissToPlan } from '@/components/plan/planNavigation';
+import { rankActions, SUGGESTED_ACTION_COUNT, type Action } from '@/core/actions';
+import type { TestPack } from '@/core/schemas/content';
+import type { Result } from '@/core/schemas/records';
+
+interface ActionPlanSheetProps {
+  result: Result;
+  pack: TestPack;
+  onClose: () => void;
+}
+
+export function ActionPlanSheet({ result, pack, onClose }: ActionPlanSheetProps): ReactElement {
+  const { t } = useTranslation('plan');
+  const actions = useMemo(() => rankActions(pack, result).slice(0, SUGGESTED_ACTION_COUNT), [pack, result]);
+
+  const addAction = async (action: Action): Promise<void> => {
+    const isAdded = await addToPlan(action, result.id);
+    // The sheet would cover the Account screen or the failure message.
+    if (!isAdded) onClose();
+  };
+  const openPlan = (): void => {
+    onClose();
+    dismissToPlan();
+  };
+
+  return (
+    <Sheet title={t('actions.sheetTitle')} onClose={onClose}>
+      <AppText tone="quiet">{t(actions.length > 0 ? 'actions.sheetIntroduction' : 'actions.none')}</AppText>
+      {actions.map((action) => (
+        <ActionCard key={action.shortId} action={action} onAdd={() => addAction(action)} />
+      ))}
+      <PillButton label={t('actions.seePlan')} variant="tinted" onPress={openPlan} />
+    </Sheet>
+  );
+}

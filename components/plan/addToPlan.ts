@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+
+import { findActionGoal, type Action } from '@/core/actions';
+import { isActive } from '@/core/goals';
+import type { Goal } from '@/core/schemas/records';
+import { i18n } from '@/lib/i18n';
+import { getAccountPath } from '@/lib/navigation';
+import { addActionGoal, useGoals } from '@/store/goals';
+import { playHaptic } from '@/store/haptics';
+import { getCurrentTier } from '@/store/useSessionStore';
+import { reportSaveFailure, showSnackbar } from '@/store/useSnackbarStore';
+
+/**
+ * Resolves with whether the goal was added. A guest is sent to Account instead,
+ * and /goal/add repeats the call once they have signed in.
+ */
+export async function addToPlan(action: Action, resultId: string): Promise<boolean> {
+  if (getCurrentTier() === 'guest') {
+    const query = new URLSearchParams({ resultId, shortId: action.shortId });
+    router.navigate(getAccountPath(`/goal/add?${query.toString()}`));
+    return false;
+  }
+  try {
+    await addActionGoal(action, resultId);
+  } catch (error) {
+    reportSaveFailure(error);
+    return false;
+  }
+  playHaptic('completion');
+  showSnackbar({ text: i18n.t('plan:actions.added') });
+  return true;
+}
+
+export function useActiveGoal(action: Action | undefined): Goal | undefined {
+  const goals = useGoals();
+  return action && findActionGoal(goals.filter(isActive), action);
+}
