@@ -11,6 +11,7 @@ import { USER_KEY } from '@/lib/storage/storageKeys';
 import { reportUnexpectedError } from '@/store/api';
 import { abandonStaleAttempts, restoreMissingResults } from '@/store/attempts';
 import { loadCatalogue, refreshContent } from '@/store/content';
+import { requestMissingPaintings } from '@/store/paintings';
 import { endSession, refreshUser, restoreSession } from '@/store/session';
 import { startClock, stopClock } from '@/store/useClockStore';
 import { loadPreferences } from '@/store/usePreferenceStore';
@@ -33,6 +34,8 @@ async function refreshFromServer(): Promise<void> {
   await restoreMissingResults().catch(reportUnexpectedError);
   await refreshContent().catch(reportUnexpectedError);
   await abandonStaleAttempts().catch(reportUnexpectedError);
+  // Not awaited, because a painting can take minutes.
+  requestMissingPaintings().catch(reportUnexpectedError);
 }
 
 function handleSessionChange(session: SessionState, previous: SessionState): void {

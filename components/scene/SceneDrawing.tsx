@@ -22,7 +22,7 @@ interface SceneDrawingProps {
   style?: StyleProp<ViewStyle>;
 }
 
-function renderGradient(gradient: Gradient, idPrefix: string): ReactElement {
+export function renderGradient(gradient: Gradient, idPrefix: string): ReactElement {
   const id = idPrefix + gradient.id;
   const stops = gradient.stops.map(({ offset, color, opacity }) => (
     <Stop key={offset} offset={offset} stopColor={color} stopOpacity={opacity} />
@@ -46,7 +46,7 @@ function renderGradient(gradient: Gradient, idPrefix: string): ReactElement {
   );
 }
 
-function renderShapes(shapes: Shape[], idPrefix: string): ReactElement[] {
+export function renderShapes(shapes: Shape[], idPrefix: string): ReactElement[] {
   return shapes.map(({ path, paint, opacity, strokeWidth, transform }, index) => {
     const color = formatPaint(paint, idPrefix);
     return strokeWidth ? (

@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Touchable } from '@/components/kit/Touchable';
+import { PictureChips } from '@/components/painting/PictureChips';
+import { PictureTopBar } from '@/components/painting/PictureTopBar';
+import { ResultPicture } from '@/components/painting/ResultPicture';
+import { describeScene } from '@/components/painting/sceneText';
+import { ShareButton } from '@/components/painting/ShareButton';
+import { useAiLabel } from '@/components/painting/useAiLabel';
+import { RADII } from '@/constants/metrics';
+import type { Result } from '@/core/schemas/records';
+
+const HEIGHT = 300;
+/** Leaves room for the support card on the first screen. */
+const FLAGGED_HEIGHT = 220;
+
+const styles = StyleSheet.create({
+  // Larger than the hero, so that shrinking under a press exposes no edge.
+  picture: { position: 'absolute', inset: -8 },
+});
+
+/** The top of a Result, under the status bar. The content below overlaps it by `RADII.sheet`. */
+export function ResultHero({ result }: { result: Result }): ReactElement {
+  const { t } = useTranslation('painting');
+  const { isAiPainting, onPaintingLoad } = useAiLabel(result);
+  const isFlagged = result.supportFlags.length > 0;
+
+  return (
+    <View
+      className="items-end justify-end overflow-hidden px-4"
+      style={{ height: isFlagged ? FLAGGED_HEIGHT : HEIGHT, paddingBottom: RADII.sheet + 4 }}
+    >
+      <Touchable
+        aria-label={t('openFullScreen', { description: describeScene(result) })}
+        layoutStyle={styles.picture}
+        className="flex-1"
+        onPress={() => router.navigate(`/result/${result.id}/painting`)}
+      >
+        <ResultPicture result={result} onPaintingLoad={onPaintingLoad} />
+      </Touchable>
+      <PictureTopBar trailing={!isFlagged && <ShareButton result={result} />} />
+      <PictureChips result={result} isAiPainting={isAiPainting} />
+    </View>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/kit/AppText';
+import { Card } from '@/components/kit/Card';
+import { DetailRow } from '@/components/kit/DetailRow';
+import { Notice } from '@/components/kit/Notice';
+import { Sheet } from '@/components/kit/Sheet';
+import { MotifVignette } from '@/components/painting/MotifVignette';
+import { describeLandscape, getMotifName } from '@/components/painting/sceneText';
+import { getResultScene } from '@/core/paintings';
+import type { Result } from '@/core/schemas/records';
+
+interface SceneSheetProps {
+  result: Result;
+  isAiPainting: boolean;
+  onClose: () => void;
+}
+
+export function SceneSheet({ result, isAiPainting, onClose }: SceneSheetProps): ReactElement {
+  const { t } = useTranslation('painting');
+  const scene = getResultScene(result);
+  return (
+    <Sheet title={t('why.title')} onClose={onClose}>
+      <AppText tone="quiet">{t('why.introduction')}</AppText>
+      <Card className="gap-3">
+        {scene.motifs.map(({ motif, trait }) => (
+          <DetailRow
+            key={motif}
+            title={getMotifName(motif)}
+            detail={trait}
+            leading={<MotifVignette motif={motif} scene={scene} />}
+          />
+        ))}
+      </Card>
+      <Card>
+        <DetailRow title={t('why.landscape')} detail={describeLandscape(result)} />
+      </Card>
+      {isAiPainting && <Notice icon="sparkles" text={t('why.aiNote')} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,29 @@
+import type { MotifId } from '@/core/motifs';
+import { getResultScene } from '@/core/paintings';
+import type { Result } from '@/core/schemas/records';
+import { i18n } from '@/lib/i18n';
+
+const TYPE_LETTERS = ['E', 'I', 'S', 'N', 'T', 'F', 'J', 'P'] as const;
+
+export function getMotifName(motif: MotifId): string {
+  return i18n.t(`painting:motifs.${motif}`);
+}
+
+/** Puts the landscape rules of composeScene into words. */
+export function describeLandscape({ areaId, typeCode, sceneCues }: Result): string {
+  if (typeCode) {
+    const letters = TYPE_LETTERS.filter((letter) => typeCode.includes(letter));
+    return letters.map((letter) => i18n.t(`painting:why.letters.${letter}`)).join(' ');
+  }
+  const areaSentence = i18n.t('painting:why.area', { area: i18n.t(`areas.${areaId}`) });
+  const isSheltered = sceneCues.some(({ isDifficult }) => isDifficult);
+  return isSheltered ? `${i18n.t('painting:why.sheltered')} ${areaSentence}` : areaSentence;
+}
+
+/** The text of "Why this scene?" as one spoken label. */
+export function describeScene(result: Result): string {
+  const motifSentences = getResultScene(result).motifs.map(({ motif, trait }) =>
+    i18n.t('painting:why.motif', { motif: getMotifName(motif), trait }),
+  );
+  return [i18n.t('painting:why.introduction'), ...motifSentences, describeLandscape(result)].join(' ');
+}
