@@ -39,7 +39,7 @@ export async function startServerProcess(dataDirectory: string, commandPrefix?: 
     if (!url) continue;
     // The server would block once the pipe is full of request logs.
     setImmediate(() => child.stdout.resume());
-    return { url: url as string, pid: child.pid, close };
+    return { url: url as string, pid: child.pid!, close };
   }
   throw new Error(`the server exited before listening: ${(await exited).stderr}`);
 }
