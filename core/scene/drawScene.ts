@@ -26,8 +26,12 @@ function selectBanks(placements: Placement[]): Bank[] {
 
 /** Banks and motifs with the same waterline share a layer, and so one reflection. */
 function drawLakeLayers(banks: Bank[], placements: Placement[], context: DrawingContext): Layer[] {
+  const isOccupied = (bank: Bank): boolean => placements.some(({ slot }) => slot.bank === bank);
   const elements = [
-    ...banks.map((bank) => ({ waterline: bank.waterline, shapes: drawBank(bank, context) })),
+    ...banks.map((bank) => ({
+      waterline: bank.waterline,
+      shapes: drawBank(bank, isOccupied(bank), context),
+    })),
     ...placements.map((placement) => ({
       waterline: placement.slot.waterline,
       shapes: drawMotif(placement, context.materials),

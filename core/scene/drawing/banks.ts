@@ -20,7 +20,6 @@ export interface Bank {
   waterline: number;
   /** The visible part, in half-widths from the centre. */
   extent: [from: number, to: number];
-  treeCount: number;
 }
 
 export const NEAR_BANK: Bank = {
@@ -29,7 +28,6 @@ export const NEAR_BANK: Bank = {
   height: 24,
   waterline: 214,
   extent: [0, 1],
-  treeCount: 4,
 };
 export const FAR_BANK: Bank = {
   centerX: 400,
@@ -37,7 +35,6 @@ export const FAR_BANK: Bank = {
   height: 16,
   waterline: 192,
   extent: [0, -1],
-  treeCount: 4,
 };
 export const ISLET: Bank = {
   centerX: 232,
@@ -45,7 +42,6 @@ export const ISLET: Bank = {
   height: 11,
   waterline: 226,
   extent: [-1, 1],
-  treeCount: 0,
 };
 
 /** `offset` is in half-widths from the centre, and `elevation` runs from the waterline (0) to the crest (1). */
@@ -55,16 +51,30 @@ function getBankPoint(bank: Bank, offset: number, elevation: number): Point {
   return [bank.centerX + offset * bank.halfWidth, bank.waterline - bank.height * profile * elevation];
 }
 
-export function drawBank(bank: Bank, { scene, materials, random }: DrawingContext): Shape[] {
+function getTreeCount(bank: Bank, isOccupied: boolean): number {
+  if (bank === ISLET) return 0;
+  return isOccupied ? 4 : 8;
+}
+
+/** Trees keep to the edge of the frame on a bank that a motif occupies. */
+export function drawBank(
+  bank: Bank,
+  isOccupied: boolean,
+  { scene, materials, random }: DrawingContext,
+): Shape[] {
   const getPoint = (fraction: number, elevation: number): Point =>
     getBankPoint(bank, interpolate(...bank.extent, fraction), elevation);
   const crest = sampleRange(30, (fraction) => getPoint(fraction, 1));
   const turfEdge = sampleRange(30, (fraction) =>
     getPoint(fraction, 0.34 + Math.sin(fraction * 17) * 0.07 + random(-0.04, 0.04)),
   );
-  const trees = repeatPath(bank.treeCount, (fraction) => {
-    const height = bank.height * interpolate(3.3, 1.5, fraction) * random(0.8, 1.1);
-    return LANDFORMS[scene.land].traceTree(getPoint(0.03 + fraction * 0.24, 0.9), height, random);
+  const trees = repeatPath(getTreeCount(bank, isOccupied), (fraction, index) => {
+    const height = bank.height * interpolate(3.3, 1.5, fraction) * random(0.7, 1.1);
+    return LANDFORMS[scene.land].traceTree(
+      getPoint(0.03 + index * 0.075 + random(-0.015, 0.015), 0.9),
+      height,
+      random,
+    );
   });
   const traceTufts = (count: number, elevation: number): string =>
     repeatPath(count, () =>
@@ -88,6 +98,6 @@ export function drawBank(bank: Bank, { scene, materials, random }: DrawingContex
       path: tracePolygon([...turfEdge, getPoint(1, 0), getPoint(0, 0)]) + traceTufts(8, 0.28) + trees,
       paint: materials.pine,
     },
-    { path: rocks, paint: materials.stoneShade },
+    { path: rocks, paint: materials.cliff },
   ];
 }

@@ -9,7 +9,7 @@ export interface Slot {
   y: number;
   scale: number;
   waterline: number;
-  /** The land that the motif stands on or starts from. */
+  /** The bank that the motif stands on, starts from or is seen across. */
   bank?: Bank;
 }
 
@@ -33,7 +33,7 @@ const SLOTS: Record<Habitat, Slot[]> = {
     { x: 308, y: 108, scale: 0.8, waterline: 180 },
     { x: 110, y: 96, scale: 0.75, waterline: 180 },
   ],
-  hillside: [createWaterSlot(312, 194, 1.05), createWaterSlot(104, 180, 0.95)],
+  hillside: [createWaterSlot(312, 194, 1.05), { ...createWaterSlot(104, 180, 0.95), bank: NEAR_BANK }],
   land: [
     createBankSlot(NEAR_BANK, 108, 14, 1.1),
     createBankSlot(FAR_BANK, 318, 10, 0.76),
@@ -42,19 +42,19 @@ const SLOTS: Record<Habitat, Slot[]> = {
   ],
   shore: [
     createBankSlot(NEAR_BANK, 156, 0, 1.05),
-    createWaterSlot(404, 240, 1.1),
+    createWaterSlot(404, 236, 1.1),
     createBankSlot(FAR_BANK, 280, 0, 0.66),
   ],
   water: [
     createWaterSlot(228, 218, 1.1),
-    createWaterSlot(322, 238, 0.95),
+    createWaterSlot(322, 236, 0.95),
+    createWaterSlot(184, 177, 0.6),
     createWaterSlot(84, 256, 0.85),
-    createWaterSlot(208, 182, 0.55),
   ],
 };
 
-/** The overlap, in square frame units, that the first motif accepts before it moves to its next slot. */
-const SLOT_RANK_COST = 420;
+/** The overlap, in square frame units, that costs as much as moving the first motif to its next slot. */
+const TOLERATED_OVERLAP_AREA = 300;
 
 /** Motifs are drawn facing right and lit from the right, so those beyond the sun are flipped. */
 function getScaleX({ x, scale }: Slot): number {
@@ -83,13 +83,11 @@ export function getOverlapArea(a: Bounds, b: Bounds): number {
 
 function getLayoutCost(layout: Placement[]): number {
   const allBounds = layout.map(getPlacedBounds);
-  const overlapAreas = allBounds.flatMap((bounds, index) =>
-    allBounds.slice(0, index).map((other) => getOverlapArea(bounds, other)),
+  const overlapCosts = allBounds.flatMap((bounds, index) =>
+    allBounds.slice(0, index).map((other) => (getOverlapArea(bounds, other) / TOLERATED_OVERLAP_AREA) ** 2),
   );
-  const rankCosts = layout.map(
-    ({ art, slot }, index) => (SLOTS[art.habitat].indexOf(slot) * SLOT_RANK_COST) / (index + 1),
-  );
-  return getSum(overlapAreas) + getSum(rankCosts);
+  const rankCosts = layout.map(({ art, slot }, index) => SLOTS[art.habitat].indexOf(slot) / (index * 2 + 1));
+  return getSum(overlapCosts) + getSum(rankCosts);
 }
 
 /** Compares every assignment of motifs to free slots. `arts` is ordered most prominent first. */

@@ -1,8 +1,6 @@
 import {
-  interpolate,
   type Point,
   repeatPath,
-  sampleRange,
   traceDome,
   traceEllipse,
   tracePolygon,
@@ -84,11 +82,16 @@ export const JETTY: MotifArt = {
   ],
 };
 
-const STONES = sampleRange(7, (fraction) => ({
-  x: 27 + Math.sin(fraction * 2.5) * 52,
-  y: -2 + fraction * 14 + fraction ** 2.4 * 34,
-  radius: interpolate(7, 16, fraction ** 1.4),
-}));
+/** A crossing that swings towards the viewer and then away to the far bank, listed furthest first. */
+const STONES = [
+  { x: 116, y: -17, radius: 5.5 },
+  { x: 108, y: -11, radius: 7 },
+  { x: 112, y: -2.5, radius: 9 },
+  { x: 29, y: 2, radius: 8.5 },
+  { x: 99, y: 7, radius: 10.5 },
+  { x: 48, y: 9, radius: 10.5 },
+  { x: 74, y: 13, radius: 12 },
+];
 
 /** Traces an ellipse for each stone. Every parameter is a multiple of the stone's radius. */
 function traceStones(offsetY: number, radiusX: number, radiusY: number): string {
@@ -99,7 +102,7 @@ function traceStones(offsetY: number, radiusX: number, radiusY: number): string 
 
 export const STEPPING_STONES: MotifArt = {
   habitat: 'shore',
-  bounds: { left: 18, top: -8, right: 94, bottom: 52 },
+  bounds: { left: 20, top: -20, right: 122, bottom: 18 },
   hasOwnReflection: true,
   parts: [
     { material: 'ripple', opacity: 0.7, strokeWidth: 0.7, path: traceStones(0.14, 1.35, 0.38) },
