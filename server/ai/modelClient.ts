@@ -1,4 +1,4 @@
-import { type AxiosInstance, create, isAxiosError } from 'axios';
+import { type AxiosRequestConfig, create, isAxiosError } from 'axios';
 
 import { SECOND_MS } from '@/server/durations';
 
@@ -9,17 +9,31 @@ interface ModelClientOptions {
   maxResponseBytes: number;
 }
 
+/** Resolves to the response body. The method defaults to POST. */
+type SendModelRequest = <Body = unknown>(request: AxiosRequestConfig, signal?: AbortSignal) => Promise<Body>;
+
 /** Uses axios because Node's fetch stops waiting for headers after 300 s, which an image on a CPU can exceed. */
-export function createModelClient(options: ModelClientOptions): AxiosInstance {
-  return create({
+export function createModelClient(options: ModelClientOptions): SendModelRequest {
+  const client = create({
+    method: 'POST',
     baseURL: options.baseUrl,
     headers: options.apiKey ? { Authorization: `Bearer ${options.apiKey}` } : {},
-    timeout: options.timeoutSeconds * SECOND_MS,
     maxContentLength: options.maxResponseBytes,
     // Prompts and the key go to the configured address only.
     maxRedirects: 0,
     proxy: false,
   });
+
+  return async (request, callerSignal) => {
+    // axios's own `timeout` restarts with each byte received, so it never ends a trickling response.
+    const timeoutSignal = AbortSignal.timeout(options.timeoutSeconds * SECOND_MS);
+    const signal = callerSignal ? AbortSignal.any([callerSignal, timeoutSignal]) : timeoutSignal;
+    try {
+      return (await client.request({ ...request, signal })).data;
+    } catch (error) {
+      throw timeoutSignal.aborted ? new Error(`no response within ${options.timeoutSeconds} s`) : error;
+    }
+  };
 }
 
 /** Whether the model server answered 400 and named the request field `fieldName`. */

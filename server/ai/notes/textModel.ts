@@ -26,7 +26,7 @@ function parseCompletion(body: unknown): string {
 
 /** The adapter for POST /v1/chat/completions of the OpenAI-compatible protocol. */
 export function createTextModel(settings: TextModelSettings): NoteWriter {
-  const client = createModelClient({
+  const sendRequest = createModelClient({
     baseUrl: settings.TEXT_MODEL_URL,
     apiKey: settings.TEXT_MODEL_KEY,
     timeoutSeconds: settings.TEXT_MODEL_TIMEOUT_SECONDS,
@@ -37,9 +37,8 @@ export function createTextModel(settings: TextModelSettings): NoteWriter {
     isAiGenerated: true,
     async writeNote(source, signal) {
       async function requestCompletion(lengthLimit: Record<string, number>): Promise<string> {
-        const body = { model: settings.TEXT_MODEL_NAME, messages: buildNoteMessages(source), ...lengthLimit };
-        const response = await client.post('chat/completions', body, { signal });
-        return parseCompletion(response.data);
+        const data = { model: settings.TEXT_MODEL_NAME, messages: buildNoteMessages(source), ...lengthLimit };
+        return parseCompletion(await sendRequest({ url: 'chat/completions', data }, signal));
       }
 
       // Ollama ignores max_completion_tokens, and OpenAI's reasoning models refuse max_tokens.

@@ -12,23 +12,20 @@ const imageResponseSchema = z.object({ data: z.array(imageSchema).min(1) });
 
 /** The adapter for POST /v1/images/generations of the OpenAI-compatible protocol. */
 export function createImageModel(settings: ImageModelSettings): Painter {
-  const client = createModelClient({
+  const sendRequest = createModelClient({
     baseUrl: settings.IMAGE_MODEL_URL,
     apiKey: settings.IMAGE_MODEL_KEY,
     timeoutSeconds: settings.IMAGE_MODEL_TIMEOUT_SECONDS,
     maxResponseBytes: MAX_IMAGE_RESPONSE_BYTES,
   });
 
-  async function requestImage(prompt: string): Promise<z.infer<typeof imageSchema>> {
-    const body = { model: settings.IMAGE_MODEL_NAME, prompt, size: settings.IMAGE_MODEL_SIZE };
-    // LocalAI returns a URL unless asked for base64, and gpt-image refuses to be asked.
-    const response = await client
-      .post('images/generations', { ...body, response_format: 'b64_json' })
-      .catch((error: unknown) => {
-        if (!isFieldRejected(error, 'response_format')) throw error;
-        return client.post('images/generations', body);
-      });
-    return imageResponseSchema.parse(response.data).data[0];
+  async function requestImage(
+    prompt: string,
+    responseFormat?: 'b64_json',
+  ): Promise<z.infer<typeof imageSchema>> {
+    const { IMAGE_MODEL_NAME: model, IMAGE_MODEL_SIZE: size } = settings;
+    const data = { model, prompt, size, response_format: responseFormat };
+    return imageResponseSchema.parse(await sendRequest({ url: 'images/generations', data })).data[0];
   }
 
   async function downloadImage(url: string): Promise<Uint8Array> {
@@ -36,14 +33,18 @@ export function createImageModel(settings: ImageModelSettings): Painter {
     if (origin !== new URL(settings.IMAGE_MODEL_URL).origin) {
       throw new Error(`the image URL's origin ${origin} is not that of IMAGE_MODEL_URL`);
     }
-    const response = await client.get<Buffer>(href, { responseType: 'arraybuffer' });
-    return response.data;
+    return sendRequest<Buffer>({ method: 'GET', url: href, responseType: 'arraybuffer' });
   }
 
   return {
     isAiGenerated: true,
     async paintScene(scene) {
-      const image = await requestImage(buildImagePrompt(scene));
+      const prompt = buildImagePrompt(scene);
+      // LocalAI returns a URL unless response_format is set, and gpt-image rejects that field.
+      const image = await requestImage(prompt, 'b64_json').catch((error: unknown) => {
+        if (!isFieldRejected(error, 'response_format')) throw error;
+        return requestImage(prompt);
+      });
       return 'b64_json' in image ? Buffer.from(image.b64_json, 'base64') : downloadImage(image.url);
     },
   };

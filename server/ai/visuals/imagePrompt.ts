@@ -73,7 +73,7 @@ export function buildImagePrompt(scene: Scene): string {
   const [mainMotif, ...otherMotifs] = getMotifIds(scene).map((motifId) => MOTIF_PHRASES[motifId]);
   return [
     `A luminous watercolour landscape of ${WATER_PHRASES[scene.water]}, below ${LAND_PHRASES[scene.land]} fading into mist.`,
-    `The focal point is ${[mainMotif, ...otherMotifs].join('; further off is ')}.`,
+    `The focal point is ${mainMotif}, with ${otherMotifs.join(' and ')} nearby.`,
     `${LIGHT_PHRASES[scene.light]}, and ${SKY_PHRASES[scene.sky]}.`,
     `A limited palette of ${PALETTE_PHRASES[scene.palette]}.`,
     'Wide eye-level view, the shoreline just below centre, every subject in the middle third of the height and mirrored in the water.',
