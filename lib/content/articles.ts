@@ -1,0 +1,16 @@
+import { articlePackSchema, type Article } from '@/core/schemas/content';
+import type { ApiClient } from '@/lib/api/apiClient';
+import { readCache, writeCache } from '@/lib/content/contentCache';
+
+const ARTICLES_CACHE_NAME = 'articles';
+
+export async function readStoredArticles(): Promise<Article[]> {
+  return (await readCache<Article[]>(ARTICLES_CACHE_NAME)) ?? [];
+}
+
+export async function downloadArticles(api: ApiClient): Promise<Article[]> {
+  const { data } = await api({ method: 'GET', url: '/content/articles' });
+  const { articles } = articlePackSchema.parse(data);
+  await writeCache(ARTICLES_CACHE_NAME, articles);
+  return articles;
+}
