@@ -1,7 +1,8 @@
 import { getItemId, getItemOrder } from '@/core/ids';
-import type { TestSummary } from '@/core/schemas/content';
+import type { Item, TestSummary } from '@/core/schemas/content';
 import type { Attempt, AttemptWithAnswers } from '@/core/schemas/records';
 import { listEntriesAfter, listStamps, toDateTime, type StampedMap } from '@/core/stamps';
+import { getAnswerFlags, type SupportFlag } from '@/core/support';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 export const ATTEMPT_LIFETIME_DAYS = 30;
@@ -46,6 +47,10 @@ export function getAnswerValues(
   itemCount: number,
 ): (number | undefined)[] {
   return Array.from({ length: itemCount }, (_, index) => attempt?.answers[index + 1]?.[0]);
+}
+
+export function getAttemptFlags(items: Item[], attempt: StoredAttempt | undefined): SupportFlag[] {
+  return getAnswerFlags(items, getAnswerValues(attempt, items.length));
 }
 
 /** The index of the first unanswered item, or of the last item when merged answers cover them all. */

@@ -11,7 +11,7 @@ import { AttemptNotice } from '@/components/runner/AttemptNotice';
 import { SupportCard } from '@/components/support/SupportCard';
 import {
   countAnswers,
-  getAnswerValues,
+  getAttemptFlags,
   isRecentAttempt,
   type AttemptState,
   type StoredAttempt,
@@ -19,7 +19,6 @@ import {
 import { estimateMinutesLeft } from '@/core/pace';
 import type { TestSummary } from '@/core/schemas/content';
 import { listStamps } from '@/core/stamps';
-import { getAnswerFlags } from '@/core/support';
 import { useAttemptStates } from '@/store/attempts';
 import { useTestPack, useTests } from '@/store/content';
 import { useClockStore } from '@/store/useClockStore';
@@ -32,7 +31,7 @@ interface AttemptCardProps {
 function AttemptSupport({ attempt }: { attempt: StoredAttempt }): ReactElement | null {
   const { data: pack } = useTestPack(attempt.testId);
   if (pack?.test.version !== attempt.testVersion) return null;
-  return <SupportCard flags={getAnswerFlags(pack.items, getAnswerValues(attempt, pack.items.length))} />;
+  return <SupportCard flags={getAttemptFlags(pack.items, attempt)} />;
 }
 
 function AttemptCard({ test, state }: AttemptCardProps): ReactElement {

@@ -57,6 +57,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
           accessibilityRole="none"
           accessibilityLabel={null}
           enablePanDownToClose
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           animateOnMount={!isMotionReduced}
           animationConfigs={{ duration: DURATIONS_MS.fill }}
           maxDynamicContentSize={height * MAX_HEIGHT_FRACTION}

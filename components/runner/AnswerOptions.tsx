@@ -3,7 +3,7 @@ import { useWindowDimensions, View, type GestureResponderEvent } from 'react-nat
 
 import { AnswerOption } from '@/components/runner/AnswerOption';
 import { DOUBLE_TAP_MS } from '@/constants/metrics';
-import type { AnswerScale } from '@/core/answerScales';
+import { getAnswerOptions, type AnswerScale } from '@/core/answerScales';
 import type { Item, Test } from '@/core/schemas/content';
 import { clamp } from '@/core/statistics';
 import { useKeyboardShortcuts } from '@/lib/useKeyboardShortcuts';
@@ -29,8 +29,7 @@ interface AnswerOptionsProps {
 }
 
 export function AnswerOptions({ test, item, selectedValue, onAnswer }: AnswerOptionsProps): ReactElement {
-  const options =
-    item.pair?.map(({ text }, index) => ({ value: index + 1, label: text })) ?? test.answerOptions;
+  const options = getAnswerOptions(test, item);
   const { height } = useWindowDimensions();
   const optionHeight = clamp(
     Math.floor((height * OPTIONS_WINDOW_FRACTION) / options.length),

@@ -7,7 +7,7 @@ import { AnswerOptions } from '@/components/runner/AnswerOptions';
 import { AttemptNotice } from '@/components/runner/AttemptNotice';
 import { Question } from '@/components/runner/Question';
 import type { Runner } from '@/components/runner/useRunner';
-import { SupportCard } from '@/components/support/SupportCard';
+import { SupportLinesNotice } from '@/components/support/SupportLinesNotice';
 import { getAnswerValues } from '@/core/attempts';
 import type { TestPack } from '@/core/schemas/content';
 import { getAnswerFlags } from '@/core/support';
@@ -37,7 +37,7 @@ export function ItemPage({
       contentContainerClassName="grow gap-2.5 px-4 pb-5"
     >
       {!isRestartAcknowledged && <AttemptNotice state={initialState} />}
-      <SupportCard flags={getAnswerFlags(items, values)} />
+      {getAnswerFlags(items, values).length > 0 && <SupportLinesNotice />}
       <Question test={test} item={items[itemIndex]} />
       {hasSaveFailed && <Notice isAlert accent="danger" icon="alert-circle" text={t('saveFailed')} />}
       <AnswerOptions

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-import { getResumeIndex, type AttemptState, type StoredAttempt } from '@/core/attempts';
+import { getAttemptFlags, getResumeIndex, type AttemptState, type StoredAttempt } from '@/core/attempts';
 import type { TestPack } from '@/core/schemas/content';
 import { createRecordId } from '@/lib/ids';
 import { reportUnexpectedError } from '@/store/api';
@@ -10,8 +10,8 @@ import { useRecordStore } from '@/store/useRecordStore';
 
 interface RunnerPage {
   itemIndex: number;
-  /** The breather before the item is showing. */
-  isSectionBreak?: boolean;
+  /** Shown before the item: a section's breather, or support after the first flagged answer. */
+  interstitial?: 'section' | 'support';
   hasSaveFailed?: boolean;
 }
 
@@ -24,11 +24,21 @@ export interface Runner extends RunnerPage {
   showItem: (itemIndex: number) => void;
 }
 
-function getNextPage({ test }: TestPack, attempt: StoredAttempt, itemIndex: number): RunnerPage {
+function getNextPage(
+  { test, items }: TestPack,
+  attempt: StoredAttempt,
+  itemIndex: number,
+  value: number,
+): RunnerPage {
   const resumeIndex = getResumeIndex(attempt, test.itemCount);
   const nextIndex = itemIndex + 1 < test.itemCount ? itemIndex + 1 : resumeIndex;
-  const startsSection = test.sections.some(({ firstItem }) => firstItem === nextIndex + 1);
-  return { itemIndex: nextIndex, isSectionBreak: startsSection && nextIndex === resumeIndex };
+  const flagCount = getAttemptFlags(items, attempt).length;
+  if (flagCount === 1 && items[itemIndex].support?.answers.includes(value)) {
+    return { itemIndex: nextIndex, interstitial: 'support' };
+  }
+  const startsSection =
+    nextIndex === resumeIndex && test.sections.some(({ firstItem }) => firstItem === nextIndex + 1);
+  return { itemIndex: nextIndex, interstitial: startsSection ? 'section' : undefined };
 }
 
 export function useRunner(pack: TestPack): Runner {
@@ -49,7 +59,7 @@ export function useRunner(pack: TestPack): Runner {
       const savedAttempt = await saveAnswer({ pack, attemptId, itemOrder: page.itemIndex + 1, value });
       const isComplete = savedAttempt.status === 'completed';
       playHaptic(isComplete ? 'completion' : 'choice');
-      if (!isComplete) setPage(getNextPage(pack, savedAttempt, page.itemIndex));
+      if (!isComplete) setPage(getNextPage(pack, savedAttempt, page.itemIndex, value));
     } catch (error) {
       reportUnexpectedError(error);
       setPage({ itemIndex: page.itemIndex, hasSaveFailed: true });

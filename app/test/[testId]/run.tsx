@@ -1,11 +1,14 @@
 import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Screen } from '@/components/kit/Screen';
+import { PillButton } from '@/components/kit/PillButton';
+import { Screen, ScreenFooter } from '@/components/kit/Screen';
 import { TestGate } from '@/components/library/TestGate';
 import { ItemPage } from '@/components/runner/ItemPage';
 import { RunnerHeader } from '@/components/runner/RunnerHeader';
 import { SectionBreak } from '@/components/runner/SectionBreak';
+import { SupportBreak } from '@/components/runner/SupportBreak';
 import { useRunner } from '@/components/runner/useRunner';
 import { getResumeIndex } from '@/core/attempts';
 import { getResultId } from '@/core/ids';
@@ -16,13 +19,14 @@ import { useKeyboardShortcuts } from '@/lib/useKeyboardShortcuts';
 import { useResult } from '@/store/results';
 
 function TestRunner({ pack }: { pack: TestPack }): ReactElement {
+  const { t } = useTranslation('runner');
   const { test } = pack;
   const runner = useRunner(pack);
-  const { attempt, itemIndex, isSectionBreak, hasSaveFailed, showItem } = runner;
+  const { attempt, itemIndex, interstitial, hasSaveFailed, showItem } = runner;
   const result = useResult(getResultId(runner.attemptId));
 
   const showPrevious = itemIndex > 0 ? (): void => showItem(itemIndex - 1) : undefined;
-  // Never passes the first unanswered item. From a breather, that is the item after it.
+  // Never passes the first unanswered item.
   const showNext = (): void => showItem(Math.min(itemIndex + 1, getResumeIndex(attempt, test.itemCount)));
 
   useHardwareBack(showPrevious);
@@ -40,8 +44,12 @@ function TestRunner({ pack }: { pack: TestPack }): ReactElement {
         onBack={showPrevious ?? goBack}
         onExit={goBack}
       />
-      {isSectionBreak ? (
-        <SectionBreak test={test} nextItemOrder={itemIndex + 1} onContinue={showNext} />
+      {interstitial === 'section' && <SectionBreak test={test} nextItemOrder={itemIndex + 1} />}
+      {interstitial === 'support' && <SupportBreak items={pack.items} attempt={attempt} />}
+      {interstitial ? (
+        <ScreenFooter>
+          <PillButton label={t('continue')} onPress={() => showItem(itemIndex)} />
+        </ScreenFooter>
       ) : (
         <ItemPage pack={pack} runner={runner} />
       )}

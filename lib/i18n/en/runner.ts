@@ -14,5 +14,10 @@ export const runner = {
     version_changed:
       'This test has been updated since you began, so it starts again from the first question.',
   },
-  sectionBreak: { part: 'Part {{part}} of {{partCount}} done', continue: 'Continue' },
+  sectionBreak: { part: 'Part {{part}} of {{partCount}} done' },
+  supportBreak: {
+    title: 'Before you go on',
+    message: 'Your answers are saved, so you can stop here or continue.',
+  },
+  continue: 'Continue',
 } as const;
