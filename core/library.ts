@@ -1,4 +1,3 @@
-import { getTestAccess, type Tier } from '@/core/access';
 import { AREA_IDS, type AreaId } from '@/core/areas';
 import type { TestSummary } from '@/core/schemas/content';
 import type { Result } from '@/core/schemas/records';
@@ -30,24 +29,18 @@ export function getAreaProgress(tests: TestSummary[], results: TestReference[]):
   });
 }
 
-/** Prefers, in order: the starter, a test that is not locked, a free one, a validated one, a less explored area. */
-export function suggestNextTest(
-  tests: TestSummary[],
-  results: TestReference[],
-  tier: Tier,
-): TestSummary | undefined {
+/** Prefers, in order: the starter, a free test, a validated one, a less explored area. */
+export function suggestNextTest(tests: TestSummary[], results: TestReference[]): TestSummary | undefined {
   const completedTestIds = getCompletedTestIds(results);
   const doneCounts = new Map(
     getAreaProgress(tests, results).map(({ areaId, doneCount }) => [areaId, doneCount]),
   );
-  const isLocked = (test: TestSummary): boolean => getTestAccess(test, tier) === 'premium_required';
 
   return tests
     .filter(({ id }) => !completedTestIds.has(id))
     .sort(
       (a, b) =>
         Number(b.isStarter) - Number(a.isStarter) ||
-        Number(isLocked(a)) - Number(isLocked(b)) ||
         Number(a.isPremium) - Number(b.isPremium) ||
         Number(b.evidenceLevel === 'validated') - Number(a.evidenceLevel === 'validated') ||
         (doneCounts.get(a.areaId) ?? 0) - (doneCounts.get(b.areaId) ?? 0),

@@ -11,32 +11,35 @@ import { Screen, ScreenBody } from '@/components/kit/Screen';
 import { SectionTitle } from '@/components/kit/SectionTitle';
 import { TestRow } from '@/components/library/TestRow';
 import { useTestStatuses } from '@/components/library/useTestStatuses';
+import { SessionExpiredNotice } from '@/components/sync/SessionExpiredNotice';
 import { useIsNewcomer } from '@/components/welcome/useIsNewcomer';
 import { getAreaProgress, suggestNextTest } from '@/core/library';
 import { useTests } from '@/store/content';
 import { useResults } from '@/store/results';
-import { useTier } from '@/store/useSessionStore';
 
 export default function HomeScreen(): ReactElement {
   const { t } = useTranslation('home');
   const tests = useTests();
   const results = useResults();
-  const tier = useTier();
   const getStatus = useTestStatuses();
   if (useIsNewcomer()) return <Redirect href="/welcome" />;
 
   const latestResult = results.at(0);
   const unstartedTests = tests.filter((test) => getStatus(test).answeredCount === undefined);
-  const suggestedTest = suggestNextTest(unstartedTests, results, tier);
+  const suggestedTest = suggestNextTest(unstartedTests, results);
 
   return (
     <Screen edges={['top']}>
       <HomeHeader />
       <ScreenBody>
+        <SessionExpiredNotice returnPath="/" />
         {latestResult && <LatestResultCard result={latestResult} />}
         {!latestResult && suggestedTest?.isStarter && <StarterCard test={suggestedTest} />}
         <OpenAttempts />
-        <SectionTitle title={t('areas.title')} />
+        <SectionTitle
+          title={t('areas.title')}
+          link={latestResult && { label: t('gallery'), onPress: () => router.navigate('/gallery') }}
+        />
         <AreaGrid areas={getAreaProgress(tests, results)} />
         {latestResult && suggestedTest && (
           <>

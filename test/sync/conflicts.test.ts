@@ -1,0 +1,131 @@
+import { setTimeout as delay } from 'node:timers/promises';
+
+import { createApiClient, type ApiClient } from '@/lib/api/apiClient';
+import { adoptGuestRecords } from '@/lib/records/guestRecords';
+import { createAccount } from '@/test/support/accounts';
+import { startLocalServer } from '@/test/support/localServer';
+import { startTestServer, type TestServer } from '@/test/support/testServer';
+import { TestDevice } from '@/test/sync/TestDevice';
+
+const YEAR_MS = 365 * 86_400_000;
+
+let server: TestServer;
+let api: ApiClient;
+let first: TestDevice;
+let second: TestDevice;
+
+async function syncInOrder(...devices: TestDevice[]) {
+  for (const device of devices) await device.sync(api);
+}
+
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server.close());
+beforeEach(async () => {
+  ({ api } = await createAccount(server));
+  first = new TestDevice();
+  second = new TestDevice();
+});
+
+test('answers from two phones merge into one attempt', async () => {
+  await first.saveAnswer('type', 'a', 1, 5);
+  await syncInOrder(first, second);
+  await first.saveAnswer('type', 'a', 2, 4);
+  await second.saveAnswer('type', 'a', 3, 2);
+  await syncInOrder(first, second);
+  expect(Object.values(second.listRecords('attempts')[0].answers).map(([value]) => value)).toEqual([5, 4, 2]);
+});
+
+test.each([
+  ['is right', 0, 0],
+  ['is a year ahead', YEAR_MS, YEAR_MS],
+  ['was a year ahead and has been set right', YEAR_MS, 0],
+])(
+  'a deleted goal stays deleted after an older edit from a phone whose clock %s',
+  async (_, errorAtEditMs, errorAtSyncMs) => {
+    await first.saveGoal('g');
+    await syncInOrder(first, second);
+    second.clockErrorMs = errorAtEditMs;
+    await second.saveGoal('g', { title: 'Older edit' });
+    // Longer than the error of a clock correction, which is at most one request's latency.
+    await delay(500);
+    await first.saveGoal('g', { deleted: true });
+    second.clockErrorMs = errorAtSyncMs;
+    await syncInOrder(first, second, first);
+    expect([first, second].map((device) => device.listRecords('goals')[0].deleted)).toEqual([true, true]);
+  },
+);
+
+test('an edit from a phone whose clock is a year behind replaces what it edited', async () => {
+  await first.saveGoal('g');
+  await syncInOrder(first, second);
+  second.clockErrorMs = -YEAR_MS;
+  await second.saveGoal('g', { title: 'Swim' });
+  await syncInOrder(second, first);
+  expect(first.listRecords('goals')[0].title).toBe('Swim');
+});
+
+test('equal completions on two phones make one result', async () => {
+  await first.completeAnxietyTest('a', 1);
+  await second.completeAnxietyTest('a', 1);
+  await syncInOrder(first, second);
+  expect(second.listRecords('results')).toHaveLength(1);
+});
+
+test('a differing completion is kept as a retake', async () => {
+  await first.completeAnxietyTest('a', 1);
+  await second.completeAnxietyTest('a', 2);
+  await syncInOrder(first, second);
+  expect(second.listRecords('results').map(({ scores }) => scores[0].raw)).toEqual([7, 14]);
+});
+
+test('one rejected write does not hold back the rest', async () => {
+  await first.saveGoal('invalid', { targetPerWeek: 9 });
+  await first.saveGoal('valid');
+  await syncInOrder(first, second);
+  expect(second.listRecords('goals').map(({ id }) => id)).toEqual(['valid']);
+  expect(first.repository.listPendingEntries()).toMatchObject([
+    { record: { id: 'invalid' }, pending: { rejectionCode: 'invalid_request' } },
+  ]);
+});
+
+test('an edit made while its record uploads stays queued', async () => {
+  await first.saveGoal('g');
+  await first.sync(async (request) => {
+    if (request.url === '/goals') await first.saveGoal('g', { title: 'Edited in flight' });
+    return api(request);
+  });
+  await syncInOrder(first, second);
+  expect(second.listRecords('goals')[0].title).toBe('Edited in flight');
+});
+
+test("a captive portal's 200 does not acknowledge a write", async () => {
+  const portal = await startLocalServer((_request, response) =>
+    response.end('<html>Sign in to Wi-Fi</html>'),
+  );
+  await first.saveGoal('g');
+  await expect(first.sync(createApiClient(portal.url))).rejects.toMatchObject({ code: 'offline' });
+  await portal.close();
+  expect(first.repository.listPendingEntries()).toHaveLength(1);
+});
+
+test('a reply that arrives after sign-out stores nothing', async () => {
+  await first.saveGoal('g');
+  await first.sync(api);
+  const signOutDuringRequest: ApiClient = async (request) => {
+    await second.repository.removeSynced();
+    return api(request);
+  };
+  await expect(second.sync(signOutDuringRequest)).rejects.toThrow('closed');
+  expect(second.storage.values.size).toBe(0);
+});
+
+test("a guest's finished and unfinished attempts reach the account", async () => {
+  const guest = new TestDevice(first.storage, 'guest');
+  await guest.completeAnxietyTest('finished', 1);
+  await guest.saveAnswer('type', 'unfinished', 1, 4);
+  await adoptGuestRecords(guest.repository, first.repository);
+  await syncInOrder(first, second);
+  expect(second.listRecords('attempts').map(({ status }) => status)).toEqual(['completed', 'in_progress']);
+});
