@@ -4,7 +4,7 @@ import type { Visual } from '@/core/schemas/records';
 import type { TypeCode } from '@/core/typeCodes';
 import { listTypePortraits } from '@/server/ai/publishedBands';
 import { createImageModel } from '@/server/ai/visuals/imageModel';
-import { composeRequestedScene } from '@/server/ai/visuals/requestedScene';
+import { composeTypeScene } from '@/server/ai/visuals/requestedScene';
 import { createVisualStore } from '@/server/ai/visuals/visualStore';
 import type { Settings } from '@/server/settings';
 
@@ -21,7 +21,6 @@ export async function paintTypes(
   const painter = createImageModel(settings.imageModel);
   const store = createVisualStore(database, settings.DATA_DIR);
   for (const portrait of portraits) {
-    const scene = composeRequestedScene({ area: 'personality', bands: [], portrait });
-    onStored(portrait.code, await store.ensureVisual(scene, painter));
+    onStored(portrait.code, await store.ensureVisual(composeTypeScene(portrait), painter));
   }
 }

@@ -1,10 +1,15 @@
 import { composeScene } from '@/core/scene/composeScene';
 import type { Scene } from '@/core/scene/scene';
 import { getTypeCues, MAX_SCENE_CUE_COUNT } from '@/core/sceneCues';
+import type { TypePortrait } from '@/core/schemas/content';
 import type { ResolvedRequest } from '@/server/ai/publishedBands';
+
+export function composeTypeScene(portrait: TypePortrait): Scene {
+  return composeScene({ area: 'personality', typeCode: portrait.code, cues: getTypeCues(portrait) });
+}
 
 /** The scene that the device composes from the `sceneCues` of the same result. */
 export function composeRequestedScene({ area, bands, portrait }: ResolvedRequest): Scene {
-  const cues = portrait ? getTypeCues(portrait) : bands.slice(0, MAX_SCENE_CUE_COUNT).map(({ cue }) => cue);
-  return composeScene({ area, typeCode: portrait?.code, cues });
+  if (portrait) return composeTypeScene(portrait);
+  return composeScene({ area, cues: bands.slice(0, MAX_SCENE_CUE_COUNT).map(({ cue }) => cue) });
 }

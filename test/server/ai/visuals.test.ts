@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 
+import { createPaintingRequest, getResultScene } from '@/core/paintings';
 import { buildResult } from '@/core/results';
-import { composeScene } from '@/core/scene/composeScene';
 import { visualSchema } from '@/core/schemas/records';
 import { simulateAttempt } from '@/dev/server/simulateAttempt';
 import { resolveRequest } from '@/server/ai/publishedBands';
@@ -38,15 +38,9 @@ test("a model's painting has a relative address and is labelled as AI", async ()
 test('the server composes the same scene as the device for a result of every test', async () => {
   const { database } = await startAiApi({ content: getContent() });
   for (const pack of getContent().packs) {
-    const {
-      areaId: area,
-      typeCode,
-      sceneCues: cues,
-      scores,
-    } = buildResult(pack, simulateAttempt(pack, { startMs: 0 }));
-    const bandLabels = typeCode ? scores.map(({ band }) => band) : cues.map(({ label }) => label);
-    const serverScene = composeRequestedScene(resolveRequest(database, { area, bandLabels, typeCode }));
-    expect(serverScene).toEqual(composeScene({ area, typeCode, cues }));
+    const result = buildResult(pack, simulateAttempt(pack, { startMs: 0 }));
+    const serverScene = composeRequestedScene(resolveRequest(database, createPaintingRequest(result)));
+    expect(serverScene).toEqual(getResultScene(result));
   }
 });
 

@@ -4,18 +4,26 @@ import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
 
-const REPOSITORY_DIRECTORY = path.resolve(__dirname, '../../..');
+import manifest from '@/package.json';
 
-/** Runs a TypeScript entry point with no settings but `environment`. `commandPrefix` wraps the Node command. */
-export function spawnEntry(
-  args: string[],
+const REPOSITORY_DIRECTORY = path.resolve(__dirname, '../../..');
+const SEARCH_PATH = [path.join(REPOSITORY_DIRECTORY, 'node_modules/.bin'), process.env.PATH].join(
+  path.delimiter,
+);
+
+/**
+ * Runs the command of an npm script without npm, so that signals reach it, and with no settings
+ * but `environment`. `commandPrefix` is a command that wraps it.
+ */
+export function spawnScript(
+  [scriptName, ...args]: ['start' | 'admin', ...string[]],
   environment: Record<string, string>,
   commandPrefix: string[] = [],
 ) {
-  const [command, ...commandArgs] = [...commandPrefix, process.execPath, '--require', 'tsx/cjs', ...args];
+  const [command, ...commandArgs] = [...commandPrefix, ...manifest.scripts[scriptName].split(' '), ...args];
   const child = spawn(command, commandArgs, {
     cwd: REPOSITORY_DIRECTORY,
-    env: { PATH: process.env.PATH, NODE_ENV: 'production', ...environment },
+    env: { PATH: SEARCH_PATH, NODE_ENV: 'production', ...environment },
   });
   const exited = Promise.all([once(child, 'exit'), text(child.stderr)]).then(([[exitCode], stderr]) => ({
     exitCode,
@@ -25,9 +33,13 @@ export function spawnEntry(
 }
 
 /** Starts the release server in its own process, on a free loopback port. */
-export async function startServerProcess(dataDirectory: string, commandPrefix?: string[]) {
-  const environment = { DATA_DIR: dataDirectory, PORT: '0' };
-  const { child, exited } = spawnEntry(['server/main.ts'], environment, commandPrefix);
+export async function startServerProcess(
+  dataDirectory: string,
+  commandPrefix?: string[],
+  extraEnvironment?: Record<string, string>,
+) {
+  const environment = { DATA_DIR: dataDirectory, PORT: '0', ...extraEnvironment };
+  const { child, exited } = spawnScript(['start'], environment, commandPrefix);
 
   function close(signal: NodeJS.Signals = 'SIGTERM') {
     child.kill(signal);
