@@ -3,6 +3,7 @@ import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 
 import { PALETTES } from './constants/palette';
+import { FIREBASE_FILES, hasFirebaseFiles } from './firebaseFiles';
 
 const APP_ID = process.env.APP_ID ?? 'app.tarn.mobile';
 const { light, dark } = PALETTES;
@@ -34,6 +35,7 @@ const config: ExpoConfig = {
   web: { bundler: 'metro', output: 'single', favicon: './assets/images/favicon.png' },
   plugins: [
     'expo-router',
+    'expo-apple-authentication',
     'expo-font',
     'expo-image',
     'expo-localization',
@@ -50,4 +52,35 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+/** iOS returns from Google's prompt by a URL scheme, which is the reversed client id. */
+function addGoogleSignIn(baseConfig: ExpoConfig): ExpoConfig {
+  const iosUrlScheme = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID?.split('.').reverse().join('.');
+  if (!iosUrlScheme) return baseConfig;
+  return {
+    ...baseConfig,
+    plugins: [...(baseConfig.plugins ?? []), ['@react-native-google-signin/google-signin', { iosUrlScheme }]],
+  };
+}
+
+/** The Firebase plugins fail without their files. react-native.config.js unlinks the modules in that case. */
+function addCrashlytics(baseConfig: ExpoConfig): ExpoConfig {
+  if (!hasFirebaseFiles) return baseConfig;
+  return {
+    ...baseConfig,
+    ios: { ...baseConfig.ios, googleServicesFile: FIREBASE_FILES.ios },
+    android: { ...baseConfig.android, googleServicesFile: FIREBASE_FILES.android },
+    extra: { ...baseConfig.extra, hasFirebaseFiles },
+    plugins: [
+      ...(baseConfig.plugins ?? []),
+      // By CocoaPods, like Google Sign-In, so that the libraries that the two share are linked once.
+      ['@react-native-firebase/app', { ios: { disableSPM: true } }],
+      '@react-native-firebase/crashlytics',
+      [
+        'expo-build-properties',
+        { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } },
+      ],
+    ],
+  };
+}
+
+export default addCrashlytics(addGoogleSignIn(config));

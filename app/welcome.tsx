@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import { DeletionNotice } from '@/components/account/DeletionNotice';
 import { AppText } from '@/components/kit/AppText';
 import { Card } from '@/components/kit/Card';
 import { DetailRow } from '@/components/kit/DetailRow';
@@ -47,6 +48,7 @@ export default function WelcomeScreen(): ReactElement {
         </View>
       </ScrollView>
       <ScreenFooter>
+        <DeletionNotice />
         <PillButton
           label={t('start')}
           onPress={() => router.navigate(`/test/${STARTER_CONTENT.pack.test.id}/run`)}

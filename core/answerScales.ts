@@ -1,3 +1,5 @@
+import type { Item, Test } from '@/core/schemas/content';
+
 export const ANSWER_SCALES = ['likert5', 'likert7', 'binary', 'pair', 'frequency4'] as const;
 
 export type AnswerScale = (typeof ANSWER_SCALES)[number];
@@ -24,3 +26,7 @@ export const ITEM_SCORE_RANGES: Record<AnswerScale, Range> = {
   pair: { min: 0, max: 1 },
   frequency4: { min: 0, max: 3 },
 };
+
+export function getAnswerOptions(test: Test, item: Item): Test['answerOptions'] {
+  return item.pair?.map(({ text }, index) => ({ value: index + 1, label: text })) ?? test.answerOptions;
+}

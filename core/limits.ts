@@ -7,6 +7,7 @@ export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 200;
 export const MAX_DISPLAY_NAME_LENGTH = 40;
 export const RESET_CODE_LENGTH = 8;
+export const MIN_ACCOUNT_AGE = 16;
 
 /** The server refuses a stamp further ahead of its own clock than this, with `clock_skew`. */
 export const MAX_CLOCK_SKEW_MS = 5000;

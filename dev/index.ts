@@ -1,6 +1,9 @@
+import { devSignInProviders } from '@/dev/app/signInProviders';
+import { consoleReporter } from '@/lib/crashReports/consoleReporter';
 import { startApp } from '@/startApp';
 
 startApp({
   apiUrl: process.env.EXPO_PUBLIC_API_URL ?? '',
-  crashReporter: { setEnabled: () => {}, recordError: (error) => console.warn('[dev crash report]', error) },
+  crashReporter: { ...consoleReporter, canSendReports: true },
+  signInProviders: devSignInProviders,
 });

@@ -6,9 +6,19 @@ export function goBack(): void {
   else router.replace('/');
 }
 
-/** Account, which replaces itself with `nextPath` on success. */
+/** Unmounts every screen, the tabs included. Welcome passes anyone but a newcomer on to Home. */
+export function resetNavigation(): void {
+  if (router.canDismiss()) router.dismissAll();
+  router.replace('/welcome');
+}
+
+/** Account, which on success returns to `nextPath` if it is in the stack, and otherwise opens it. */
 export function getAccountPath(nextPath: string): string {
   return `/account?next=${encodeURIComponent(nextPath)}`;
+}
+
+export function getSignInPath(nextPath: string): string {
+  return `${getAccountPath(nextPath)}&mode=sign-in`;
 }
 
 export type LockedFeature =

@@ -1,11 +1,15 @@
+import type { SignInProvider } from '@/lib/platformSignIn/platformSignIn';
+
 /** What an entry point hands to the app. */
 export interface AppServices {
   /** The server's origin, without a trailing slash. Empty on the web when it also serves the app. */
   apiUrl: string;
   crashReporter: CrashReporter;
+  signInProviders: SignInProvider[];
 }
 
 export interface CrashReporter {
+  canSendReports: boolean;
   setEnabled(isEnabled: boolean): void;
   recordError(error: unknown): void;
 }

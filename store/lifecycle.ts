@@ -4,6 +4,8 @@ import { addNetworkStateListener } from 'expo-network';
 import { AppState, type AppStateStatus } from 'react-native';
 
 import type { User } from '@/core/schemas/records';
+import { setNativeAppearance } from '@/lib/nativeAppearance';
+import { getServices } from '@/lib/services';
 import { readJson } from '@/lib/storage/deviceStorage';
 import { observeExternalChanges } from '@/lib/storage/externalChanges';
 import { ensureFormatVersion } from '@/lib/storage/formatVersion';
@@ -14,7 +16,7 @@ import { loadCatalogue, refreshContent } from '@/store/content';
 import { requestMissingPaintings } from '@/store/paintings';
 import { endSession, refreshUser, restoreSession } from '@/store/session';
 import { startClock, stopClock } from '@/store/useClockStore';
-import { loadPreferences } from '@/store/usePreferenceStore';
+import { loadPreferences, usePreferenceStore } from '@/store/usePreferenceStore';
 import { getRepository } from '@/store/useRecordStore';
 import { selectIsSessionExpired, useSessionStore, type SessionState } from '@/store/useSessionStore';
 import { stopSync, syncNow, useSyncStore } from '@/store/useSyncStore';
@@ -22,10 +24,16 @@ import { stopSync, syncNow, useSyncStore } from '@/store/useSyncStore';
 /** Lets the first screen paint before the network code loads. */
 const LAUNCH_REFRESH_DELAY_MS = 300;
 
+function applyPreferences(): void {
+  const { appearance, areCrashReportsEnabled } = usePreferenceStore.getState();
+  setNativeAppearance(appearance);
+  getServices().crashReporter.setEnabled(areCrashReportsEnabled);
+}
+
 /** Fills the stores from device storage, without the network. Rejects if storage cannot be read. */
 export async function loadDeviceState(): Promise<void> {
   await ensureFormatVersion(AsyncStorage);
-  await Promise.all([loadPreferences(), loadCatalogue(), restoreSession()]);
+  await Promise.all([loadPreferences().then(applyPreferences), loadCatalogue(), restoreSession()]);
 }
 
 async function refreshFromServer(): Promise<void> {
@@ -38,9 +46,14 @@ async function refreshFromServer(): Promise<void> {
   requestMissingPaintings().catch(reportUnexpectedError);
 }
 
+async function wipeDeletedAccount(): Promise<void> {
+  await endSession('discard');
+  useSessionStore.setState({ isAfterDeletion: true });
+}
+
 function handleSessionChange(session: SessionState, previous: SessionState): void {
   if (session.isAccountDeleted && !previous.isAccountDeleted) {
-    endSession('discard').catch(reportUnexpectedError);
+    wipeDeletedAccount().catch(reportUnexpectedError);
   } else if (selectIsSessionExpired(session)) {
     stopSync();
   } else if (session.token !== previous.token || session.user?.isPremium !== previous.user?.isPremium) {
@@ -75,6 +88,7 @@ export function startBackgroundWork(): () => void {
   startClock();
   const launchTimer = setTimeout(refreshFromServer, LAUNCH_REFRESH_DELAY_MS);
   const unsubscribeSession = useSessionStore.subscribe(handleSessionChange);
+  const unsubscribePreferences = usePreferenceStore.subscribe(applyPreferences);
   const unsubscribeStorage = observeExternalChanges((key) =>
     handleExternalChange(key).catch(reportUnexpectedError),
   );
@@ -85,6 +99,7 @@ export function startBackgroundWork(): () => void {
     stopClock();
     clearTimeout(launchTimer);
     unsubscribeSession();
+    unsubscribePreferences();
     unsubscribeStorage();
     appStateSubscription.remove();
     networkSubscription.remove();

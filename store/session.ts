@@ -9,13 +9,15 @@ import { queryClient } from '@/lib/queryClient';
 import { adoptGuestRecords } from '@/lib/records/guestRecords';
 import { RecordRepository } from '@/lib/records/RecordRepository';
 import { i18n } from '@/lib/i18n';
+import { removeSharedFiles } from '@/lib/sharing/shareFile';
 import { readJson, writeDurably } from '@/lib/storage/deviceStorage';
 import { GUEST_OWNER_ID, USER_KEY } from '@/lib/storage/storageKeys';
 import { readToken, removeToken, writeToken } from '@/lib/storage/tokenStorage';
 import { getApi } from '@/store/api';
+import { cancelConfirmation } from '@/store/useDialogStore';
 import { getRepository, mirrorEntries, setRepository, useRecordStore } from '@/store/useRecordStore';
 import { useSessionStore, type SessionState } from '@/store/useSessionStore';
-import { showSnackbar } from '@/store/useSnackbarStore';
+import { dismissSnackbar, showSnackbar } from '@/store/useSnackbarStore';
 import { schedulePush, startSync, stopSync } from '@/store/useSyncStore';
 
 function createRepository(ownerId: string): RecordRepository {
@@ -56,29 +58,31 @@ export async function restoreSession(): Promise<void> {
 
 /** Signs the device in and moves the guest's records into the account. */
 export async function beginSession({ user, token }: Session): Promise<void> {
+  const previousUser = useSessionStore.getState().user;
   // The old user goes first, so that an interruption cannot pair them with the new token.
-  await AsyncStorage.removeItem(USER_KEY);
+  if (previousUser && previousUser.id !== user.id) await endSession('keep');
   await writeToken(token);
   await writeDurably(AsyncStorage, [[USER_KEY, JSON.stringify(user)]]);
-
-  const previousUser = useSessionStore.getState().user;
   await activateSession({ user, token });
-  if (previousUser && previousUser.id !== user.id) await clearAccountCaches();
 }
 
 async function clearAccountCaches(): Promise<void> {
   await Promise.all([clearCache(), Image.clearDiskCache(), Image.clearMemoryCache()]);
   void queryClient.resetQueries();
+  removeSharedFiles();
 }
 
 /** Signs the device out. With `keep`, unsent records stay hidden on the device until their owner returns. */
 export async function endSession(unsentRecords: 'keep' | 'discard'): Promise<void> {
   stopSync();
+  // An open dialog or a snackbar's action would otherwise act on the next owner's records.
+  cancelConfirmation();
+  dismissSnackbar();
   const repository = getRepository();
   await (unsentRecords === 'keep' ? repository.removeSynced() : repository.removeAll());
-  await AsyncStorage.removeItem(USER_KEY);
   await activateSession({});
-  await Promise.all([removeToken(), clearAccountCaches()]);
+  // After the switch, because until then a late profile reply can store the user again.
+  await Promise.all([AsyncStorage.removeItem(USER_KEY), removeToken(), clearAccountCaches()]);
 }
 
 export async function updateUser(changes: Partial<User>): Promise<void> {

@@ -14,9 +14,13 @@ interface OpenConfirmation extends ConfirmationOptions {
 
 export const useDialogStore = create<{ confirmation?: OpenConfirmation }>(() => ({}));
 
+export function cancelConfirmation(): void {
+  useDialogStore.getState().confirmation?.respond(false);
+}
+
 /** Opens the confirmation dialog and resolves with the person's choice. */
 export function requestConfirmation(options: ConfirmationOptions): Promise<boolean> {
-  useDialogStore.getState().confirmation?.respond(false);
+  cancelConfirmation();
   return new Promise((resolve) => {
     const respond = (isConfirmed: boolean): void => {
       useDialogStore.setState({ confirmation: undefined });

@@ -10,6 +10,8 @@ export interface SessionState {
   token?: string;
   /** The server reported that the account was deleted, and the device is about to be wiped. */
   isAccountDeleted?: boolean;
+  /** This guest session began with that wipe, which Welcome explains. */
+  isAfterDeletion?: boolean;
 }
 
 export const useSessionStore = create<SessionState>(() => ({}));

@@ -1,12 +1,15 @@
 import { create } from 'zustand';
 
 import { getApiErrorCode } from '@/lib/api/ApiError';
+import { delay } from '@/lib/delay';
 import type { RecordRepository } from '@/lib/records/RecordRepository';
 import { requeueRejectedEntries } from '@/lib/sync/push';
 import { synchroniseRecords } from '@/lib/sync/synchronise';
 import { SyncScheduler } from '@/lib/sync/SyncScheduler';
 import { getApi, reportUnexpectedError } from '@/store/api';
 import { getRepository } from '@/store/useRecordStore';
+
+const SYNC_TIMEOUT_MS = 5000;
 
 interface SyncStatus {
   isDeviceOnline: boolean;
@@ -52,7 +55,21 @@ export async function syncNow(): Promise<void> {
   await scheduler?.runNow();
 }
 
+/** For actions that the person waits on, and that go ahead without the server. */
+export function syncWithTimeout(): Promise<void> {
+  return Promise.race([syncNow(), delay(SYNC_TIMEOUT_MS)]);
+}
+
 export async function retryRejectedWrites(): Promise<void> {
   await requeueRejectedEntries(getRepository());
   await syncNow();
+}
+
+/** True when sync is running, its last run succeeded and nothing is queued. */
+export function isFullySynced(): boolean {
+  return (
+    scheduler !== undefined &&
+    !useSyncStore.getState().failure &&
+    getRepository().listPendingEntries().length === 0
+  );
 }

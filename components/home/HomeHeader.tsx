@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { RoundButton } from '@/components/kit/RoundButton';
 import { TabHeader } from '@/components/kit/TopBar';
+import { SyncIndicator } from '@/components/sync/SyncIndicator';
 import { formatWeekdayDate } from '@/lib/formatting';
 import { useClockStore } from '@/store/useClockStore';
 import { useSessionStore } from '@/store/useSessionStore';
@@ -24,6 +25,7 @@ export function HomeHeader(): ReactElement {
     <TabHeader
       title={name ? t('namedGreeting', { greeting, name }) : greeting}
       subtitle={formatWeekdayDate(nowMs)}
+      status={<SyncIndicator />}
       trailing={
         <RoundButton
           icon="settings-outline"

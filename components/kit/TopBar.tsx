@@ -33,10 +33,12 @@ export function TopBar({ title, exit = 'back', onExit = goBack, trailing }: TopB
 interface TabHeaderProps {
   title: string;
   subtitle?: string;
+  /** Shown beside the subtitle. */
+  status?: ReactNode;
   trailing?: ReactNode;
 }
 
-export function TabHeader({ title, subtitle, trailing }: TabHeaderProps): ReactElement {
+export function TabHeader({ title, subtitle, status, trailing }: TabHeaderProps): ReactElement {
   return (
     <View className="flex-row items-center gap-2 px-4 pb-3 pt-5">
       <View className="flex-1">
@@ -44,9 +46,12 @@ export function TabHeader({ title, subtitle, trailing }: TabHeaderProps): ReactE
           {title}
         </AppText>
         {subtitle !== undefined && (
-          <AppText variant="detail" tone="quiet">
-            {subtitle}
-          </AppText>
+          <View className="flex-row flex-wrap items-center gap-x-3">
+            <AppText variant="detail" tone="quiet" className="shrink">
+              {subtitle}
+            </AppText>
+            {status}
+          </View>
         )}
       </View>
       {trailing}

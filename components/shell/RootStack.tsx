@@ -1,10 +1,12 @@
 import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 
+import { useOwnerChangeReset } from '@/components/account/useOwnerChangeReset';
 import { useTheme } from '@/components/kit/theme';
 
 export function RootStack(): ReactElement {
   const { scheme, palette, isMotionReduced } = useTheme();
+  useOwnerChangeReset();
   const navigationTheme = useMemo(() => {
     const { page, card, ink, line, accents } = palette;
     const colors = {

@@ -10,3 +10,6 @@ export async function shareFile({ name, mimeType, content, encoding }: SharedFil
   link.click();
   URL.revokeObjectURL(link.href);
 }
+
+/** A download leaves no copy in the app's storage. */
+export function removeSharedFiles(): void {}

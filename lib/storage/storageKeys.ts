@@ -5,8 +5,9 @@ export const FORMAT_VERSION_KEY = 'tarn/format-version';
 export const PREFERENCES_KEY = 'tarn/preferences';
 export const USER_KEY = 'tarn/user';
 
+export const OWNERS_PREFIX = 'tarn/owners/';
 export const GUEST_OWNER_ID = 'guest';
 
 export function getOwnerPrefix(ownerId: string): string {
-  return `tarn/owners/${ownerId}/`;
+  return `${OWNERS_PREFIX}${ownerId}/`;
 }

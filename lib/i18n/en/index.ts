@@ -15,6 +15,7 @@ import { runner } from './runner';
 import { settings } from './settings';
 import { shorts } from './shorts';
 import { support } from './support';
+import { sync } from './sync';
 import { welcome } from './welcome';
 
 /** One namespace for each feature. */
@@ -36,5 +37,6 @@ export const en = {
   settings,
   shorts,
   support,
+  sync,
   welcome,
 };

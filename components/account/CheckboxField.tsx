@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/kit/AppText';
+import { Icon } from '@/components/kit/Icon';
+import { Touchable } from '@/components/kit/Touchable';
+
+interface CheckboxFieldProps<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+  label: string;
+  invalidMessage: string;
+}
+
+export function CheckboxField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  invalidMessage,
+}: CheckboxFieldProps<Values, Output>): ReactElement {
+  const {
+    field: { value: isChecked, onChange },
+    fieldState,
+  } = useController({ control, name });
+  const uncheckedTone = fieldState.invalid ? 'danger' : 'quiet';
+
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isChecked}
+      className="min-h-touch flex-row gap-3 py-2.5"
+      onPress={() => onChange(!isChecked)}
+    >
+      <Icon
+        name={isChecked ? 'checkbox' : 'square-outline'}
+        size={24}
+        tone={isChecked ? 'action' : uncheckedTone}
+      />
+      <View className="flex-1 pt-0.5">
+        <AppText variant="detail">{label}</AppText>
+        {fieldState.invalid && (
+          <AppText variant="detail" tone="danger">
+            {invalidMessage}
+          </AppText>
+        )}
+      </View>
+    </Touchable>
+  );
+}

@@ -1,0 +1,87 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
+
+import type { AccountFormProps } from '@/components/account/accountSteps';
+import { CheckboxField } from '@/components/account/CheckboxField';
+import { EmailField, NewPasswordField } from '@/components/account/CredentialFields';
+import { FormFooter, FormHeading } from '@/components/account/FormParts';
+import { GuestRecordsNotice } from '@/components/account/GuestRecordsNotice';
+import { PlatformSignIn } from '@/components/account/PlatformSignIn';
+import { useAccountRequest } from '@/components/account/useAccountRequest';
+import { Card } from '@/components/kit/Card';
+import { ScreenBody } from '@/components/kit/Screen';
+import { TextLink } from '@/components/kit/TextLink';
+import { MIN_ACCOUNT_AGE } from '@/core/limits';
+import type { AccountReason } from '@/core/returnPath';
+import { registerSchema } from '@/core/schemas/account';
+import { signUp } from '@/store/account';
+
+const checkedSchema = z.boolean().refine((isChecked) => isChecked);
+const signUpSchema = registerSchema.extend({ isOldEnough: checkedSchema, acceptsStorage: checkedSchema });
+
+export function SignUpForm({
+  email,
+  reason,
+  onEmailChange,
+  onStepChange,
+}: AccountFormProps & { reason: AccountReason }): ReactElement {
+  const { t } = useTranslation('account');
+  const request = useAccountRequest();
+  const { control, formState, handleSubmit, setFocus } = useForm({
+    resolver: zodResolver(signUpSchema),
+    defaultValues: { email, password: '', isOldEnough: false, acceptsStorage: false },
+  });
+  const hasConsent = useWatch({ control, name: ['isOldEnough', 'acceptsStorage'] }).every(Boolean);
+
+  return (
+    <>
+      <ScreenBody>
+        <FormHeading
+          title={t('signUp.title')}
+          subtitle={t(`reasons.${reason}`)}
+          alternative={{
+            prompt: t('signUp.switchPrompt'),
+            label: t('signUp.switchLink'),
+            onPress: () => onStepChange('sign-in'),
+          }}
+        />
+        <GuestRecordsNotice />
+        <EmailField
+          control={control}
+          name="email"
+          onEmailChange={onEmailChange}
+          onSubmitEditing={() => setFocus('password')}
+        />
+        <NewPasswordField control={control} name="password" />
+        <Card isPadded={false} className="px-4 py-1">
+          <CheckboxField
+            control={control}
+            name="isOldEnough"
+            label={t('consent.age', { age: MIN_ACCOUNT_AGE })}
+            invalidMessage={t('consent.ageInvalid', { age: MIN_ACCOUNT_AGE })}
+          />
+          <CheckboxField
+            control={control}
+            name="acceptsStorage"
+            label={t('consent.storage')}
+            invalidMessage={t('consent.storageInvalid')}
+          />
+          <TextLink label={t('consent.details')} onPress={() => router.navigate('/settings/privacy')} />
+        </Card>
+        <PlatformSignIn request={request} hasConsent={hasConsent} />
+      </ScreenBody>
+      <FormFooter
+        submitLabel={t('signUp.submit')}
+        isPending={request.isPending}
+        errorMessage={
+          request.errorMessage ?? (formState.isSubmitted && !hasConsent ? t('consent.missing') : undefined)
+        }
+        onSubmit={handleSubmit((registration) => request.send(() => signUp(registration)))}
+      />
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+export const sync = {
+  title: 'Sync',
+  states: {
+    guest: {
+      title: 'On this device only',
+      detail: 'Create a free account to keep your results safe and use them on any phone.',
+      action: 'Create account',
+    },
+    active: {
+      title: 'Sync is on',
+      detail: 'Changes are saved to your account as you go.',
+      action: 'Sync now',
+    },
+    offline: {
+      title: 'You’re offline',
+      detail: 'Changes are safe on this device, and are sent when you reconnect.',
+      action: 'Try again',
+    },
+    delayed: {
+      title: 'Sync is delayed',
+      detail: 'Changes are safe on this device, and we’ll keep trying.',
+      action: 'Try again',
+    },
+    rejected: {
+      title: 'Some changes weren’t accepted',
+      detail: 'They are safe on this device, but not in your account yet.',
+      action: 'Try again',
+    },
+    expired: {
+      title: 'Sign in again to sync',
+      detail: 'You’ve been signed out. Your changes are safe on this device, and are sent once you sign in.',
+      action: 'Sign in again',
+    },
+  },
+  indicator: {
+    offline: 'Offline',
+    delayed: 'Sync delayed',
+    unsent: '{{count}} unsent',
+  },
+  unsent: {
+    title: 'Not in your account yet',
+    waiting: 'Waiting',
+    rejected: 'Not accepted',
+    deletedGoal: 'A goal you deleted',
+    kinds: {
+      attempts: 'Answers',
+      results: 'Painting',
+      shortProgress: 'Shorts you have read',
+      goals: 'Goal',
+      checkIns: 'Check-ins',
+      notes: 'Guide note',
+    },
+  },
+  upToDate: 'Everything is up to date',
+  incomplete: 'That didn’t go through. Your changes are still safe here.',
+} as const;
