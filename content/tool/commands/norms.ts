@@ -73,7 +73,7 @@ export function runNorms(
     '',
     `Wrote these figures and the percentiles of ${norms.sampleSize.toLocaleString('en')} ${norms.sampleName} to ${formatFileName(file)}.`,
     published
-      ? 'The app shows those of the published scales. Raise the test’s revision to publish them.'
+      ? 'Bands of published scales follow these figures. Raise the test’s version and revision to publish.'
       : 'The app shows figures only for published scales, and this test has none.',
   ];
 }
