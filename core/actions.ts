@@ -3,7 +3,7 @@ import type { GoalTemplate, Short, Test, TestPack } from '@/core/schemas/content
 import type { Goal, Result } from '@/core/schemas/records';
 import { selectShorts } from '@/core/shorts';
 
-export const SUGGESTED_ACTION_COUNT = 4;
+const SUGGESTED_ACTION_COUNT = 4;
 
 /** Priorities are relative to a scale at its least favourable score, which has priority 1. */
 const SAFETY_PRIORITY = 2;
@@ -52,8 +52,8 @@ function getPriority(scale: ScoredScale, reason: ActionReason, lead: Test['lead'
   }
 }
 
-/** Every action that `result` unlocks, best fit first. */
-export function rankActions(pack: TestPack, result: ResultOutcome): RankedAction[] {
+/** The few actions that best fit `result`, best first. */
+export function suggestActions(pack: TestPack, result: ResultOutcome): RankedAction[] {
   const scales = joinScores(pack, result.scores);
   return selectShorts(pack, result)
     .flatMap((short) => {
@@ -64,7 +64,8 @@ export function rankActions(pack: TestPack, result: ResultOutcome): RankedAction
       const priority = getPriority(scale, reason, pack.test.lead);
       return { ...action, reason, priority, scaleName: scale.category.name, bandLabel: scale.band.label };
     })
-    .sort((a, b) => b.priority - a.priority);
+    .sort((a, b) => b.priority - a.priority)
+    .slice(0, SUGGESTED_ACTION_COUNT);
 }
 
 /** Deterministic, so that two devices which add the same action create one goal. */

@@ -11,7 +11,6 @@ export const DEFAULT_GOAL_FIELDS: GoalFields = {
   title: '',
   category: 'mind',
   targetPerWeek: 3,
-  sourceResultId: undefined,
   reminderDays: [],
   reminderTime: '09:00',
   status: 'active',

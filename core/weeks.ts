@@ -21,3 +21,9 @@ export function getWeekday(date: ConfigType): number {
 export function listWeekDates(date: string): string[] {
   return WEEKDAYS.map((weekday) => addDays(date, weekday - getWeekday(date)));
 }
+
+/** Every date of the month that contains `date`. */
+export function listMonthDates(date: string): string[] {
+  const firstDate = toLocalDate(dayjs(date).startOf('month'));
+  return Array.from({ length: dayjs(date).daysInMonth() }, (_, index) => addDays(firstDate, index));
+}

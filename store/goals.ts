@@ -4,7 +4,6 @@ import { findActionGoal, getActionGoalId, type Action } from '@/core/actions';
 import { listGoals } from '@/core/goals';
 import type { Goal, GoalFields } from '@/core/schemas/records';
 import { toLocalDate } from '@/core/weeks';
-import { createRecordId } from '@/lib/ids';
 import {
   writeActionGoal,
   writeCheckIn,
@@ -31,8 +30,8 @@ export function useToday(): string {
   return useClockStore(({ nowMs }) => toLocalDate(nowMs));
 }
 
-export function createGoal(fields: GoalFields): Promise<void> {
-  return writeRecords((transaction) => writeNewGoal(transaction, createRecordId(), fields));
+export function createGoal(goalId: string, fields: GoalFields): Promise<void> {
+  return writeRecords((transaction) => writeNewGoal(transaction, goalId, fields));
 }
 
 export function updateGoal(goalId: string, changes: Partial<GoalFields>): Promise<void> {

@@ -15,6 +15,8 @@ export interface Preferences {
   areHapticsEnabled: boolean;
   areCrashReportsEnabled: boolean;
   areReminderTitlesShown: boolean;
+  /** The local date, as YYYY-MM-DD, before which Home invites no retake. */
+  retakeSnoozedUntil?: string;
   /** Overrides the device's region for support lines. */
   supportCountryCode?: string;
 }

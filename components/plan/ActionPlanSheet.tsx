@@ -6,10 +6,10 @@ import { PillButton } from '@/components/kit/PillButton';
 import { Sheet } from '@/components/kit/Sheet';
 import { ActionCard } from '@/components/plan/ActionCard';
 import { addToPlan } from '@/components/plan/addToPlan';
-import { dismissToPlan } from '@/components/plan/planNavigation';
-import { rankActions, SUGGESTED_ACTION_COUNT, type Action } from '@/core/actions';
+import { suggestActions, type Action } from '@/core/actions';
 import type { TestPack } from '@/core/schemas/content';
 import type { Result } from '@/core/schemas/records';
+import { openPlan } from '@/store/planNavigation';
 
 interface ActionPlanSheetProps {
   result: Result;
@@ -19,16 +19,16 @@ interface ActionPlanSheetProps {
 
 export function ActionPlanSheet({ result, pack, onClose }: ActionPlanSheetProps): ReactElement {
   const { t } = useTranslation('plan');
-  const actions = useMemo(() => rankActions(pack, result).slice(0, SUGGESTED_ACTION_COUNT), [pack, result]);
+  const actions = useMemo(() => suggestActions(pack, result), [pack, result]);
 
   const addAction = async (action: Action): Promise<void> => {
     const isAdded = await addToPlan(action, result.id);
     // The sheet would cover the Account screen or the failure message.
     if (!isAdded) onClose();
   };
-  const openPlan = (): void => {
+  const showPlan = (): void => {
     onClose();
-    dismissToPlan();
+    openPlan();
   };
 
   return (
@@ -37,7 +37,7 @@ export function ActionPlanSheet({ result, pack, onClose }: ActionPlanSheetProps)
       {actions.map((action) => (
         <ActionCard key={action.shortId} action={action} onAdd={() => addAction(action)} />
       ))}
-      <PillButton label={t('actions.seePlan')} variant="tinted" onPress={openPlan} />
+      <PillButton label={t('actions.seePlan')} variant="tinted" onPress={showPlan} />
     </Sheet>
   );
 }

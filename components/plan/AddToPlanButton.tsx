@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { PillButton } from '@/components/kit/PillButton';
 import { addToPlan, useActiveGoal } from '@/components/plan/addToPlan';
-import { openGoal } from '@/components/plan/planNavigation';
 import { toAction } from '@/core/actions';
 import type { Short } from '@/core/schemas/content';
+import { openGoal } from '@/store/planNavigation';
 
 interface AddToPlanButtonProps {
   short: Short;

@@ -4,9 +4,9 @@ import { findActionGoal, type Action } from '@/core/actions';
 import { isActive } from '@/core/goals';
 import type { Goal } from '@/core/schemas/records';
 import { i18n } from '@/lib/i18n';
-import { getAccountPath } from '@/lib/navigation';
 import { addActionGoal, useGoals } from '@/store/goals';
 import { playHaptic } from '@/store/haptics';
+import { getGuestAddPath } from '@/store/planNavigation';
 import { getCurrentTier } from '@/store/useSessionStore';
 import { reportSaveFailure, showSnackbar } from '@/store/useSnackbarStore';
 
@@ -16,8 +16,7 @@ import { reportSaveFailure, showSnackbar } from '@/store/useSnackbarStore';
  */
 export async function addToPlan(action: Action, resultId: string): Promise<boolean> {
   if (getCurrentTier() === 'guest') {
-    const query = new URLSearchParams({ resultId, shortId: action.shortId });
-    router.navigate(getAccountPath(`/goal/add?${query.toString()}`));
+    router.navigate(getGuestAddPath(resultId, action.shortId));
     return false;
   }
   try {

@@ -1,0 +1,33 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { closeGoalScreen } from '@/store/planNavigation';
+import { requestConfirmation } from '@/store/useDialogStore';
+
+/** Asks before any navigation removes the screen while `isDirty`. Returns a function that closes it once, without asking. */
+export function useDiscardGuard(isDirty: boolean): () => void {
+  const { t } = useTranslation('plan');
+  const navigation = useNavigation();
+  const isClosing = useRef(false);
+
+  const confirmDiscard = (): Promise<boolean> =>
+    requestConfirmation({
+      title: t('editor.discardTitle'),
+      message: t('editor.discardMessage'),
+      confirmLabel: t('editor.discardConfirm'),
+      cancelLabel: t('editor.discardCancel'),
+      isDestructive: true,
+    });
+
+  usePreventRemove(isDirty, async ({ data }) => {
+    if (isClosing.current || (await confirmDiscard())) navigation.dispatch(data.action);
+  });
+
+  return () => {
+    if (isClosing.current) return;
+    isClosing.current = true;
+    closeGoalScreen();
+  };
+}
