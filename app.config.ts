@@ -39,6 +39,10 @@ const config: ExpoConfig = {
     'expo-font',
     'expo-image',
     'expo-localization',
+    [
+      'expo-notifications',
+      { icon: './assets/images/notification-icon.png', color: light.accents.action.color },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

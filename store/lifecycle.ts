@@ -14,6 +14,7 @@ import { reportUnexpectedError } from '@/store/api';
 import { abandonStaleAttempts, restoreMissingResults } from '@/store/attempts';
 import { loadCatalogue, refreshContent } from '@/store/content';
 import { requestMissingPaintings } from '@/store/paintings';
+import { startReminders } from '@/store/reminders';
 import { endSession, refreshUser, restoreSession } from '@/store/session';
 import { startClock, stopClock } from '@/store/useClockStore';
 import { loadPreferences, usePreferenceStore } from '@/store/usePreferenceStore';
@@ -87,6 +88,7 @@ async function handleExternalChange(key: string): Promise<void> {
 export function startBackgroundWork(): () => void {
   startClock();
   const launchTimer = setTimeout(refreshFromServer, LAUNCH_REFRESH_DELAY_MS);
+  const stopReminders = startReminders();
   const unsubscribeSession = useSessionStore.subscribe(handleSessionChange);
   const unsubscribePreferences = usePreferenceStore.subscribe(applyPreferences);
   const unsubscribeStorage = observeExternalChanges((key) =>
@@ -98,6 +100,7 @@ export function startBackgroundWork(): () => void {
   return () => {
     stopClock();
     clearTimeout(launchTimer);
+    stopReminders();
     unsubscribeSession();
     unsubscribePreferences();
     unsubscribeStorage();

@@ -11,6 +11,8 @@ import { Screen, ScreenBody } from '@/components/kit/Screen';
 import { SectionTitle } from '@/components/kit/SectionTitle';
 import { TestRow } from '@/components/library/TestRow';
 import { useTestStatuses } from '@/components/library/useTestStatuses';
+import { RetakeCard } from '@/components/plan/RetakeCard';
+import { TodaySection } from '@/components/plan/TodaySection';
 import { SessionExpiredNotice } from '@/components/sync/SessionExpiredNotice';
 import { useIsNewcomer } from '@/components/welcome/useIsNewcomer';
 import { getAreaProgress, suggestNextTest } from '@/core/library';
@@ -41,6 +43,8 @@ export default function HomeScreen(): ReactElement {
           link={latestResult && { label: t('gallery'), onPress: () => router.navigate('/gallery') }}
         />
         <AreaGrid areas={getAreaProgress(tests, results)} />
+        <TodaySection />
+        <RetakeCard />
         {latestResult && suggestedTest && (
           <>
             <SectionTitle

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen, ScreenBody } from '@/components/kit/Screen';
 import { TopBar } from '@/components/kit/TopBar';
+import { ReminderSettings } from '@/components/plan/ReminderSettings';
 import { AccountSettings, GuestSettings } from '@/components/settings/AccountSettings';
 import { AccountSummary } from '@/components/settings/AccountSummary';
 import { AppearanceSettings } from '@/components/settings/AppearanceSettings';
@@ -32,6 +33,7 @@ export default function SettingsScreen(): ReactElement {
             onPress={() => router.navigate('/support')}
           />
         </SettingsSection>
+        <ReminderSettings />
         <AppearanceSettings />
         <DataSettings />
         {user ? <AccountSettings /> : <GuestSettings />}
