@@ -14,7 +14,7 @@ export const EXPO_OFFLINE_ENVIRONMENT = {
 
 export function runExpoCli(args: string[]): void {
   execFileSync(process.execPath, [EXPO_CLI_PATH, ...args], {
-    stdio: 'inherit',
+    stdio: ['ignore', 'ignore', 'inherit'],
     env: { ...process.env, ...EXPO_OFFLINE_ENVIRONMENT },
   });
 }

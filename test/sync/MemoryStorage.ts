@@ -22,6 +22,10 @@ export class MemoryStorage implements KeyValueStorage {
     return Promise.all(keys.map(async (key) => [key, await this.getItem(key)] as const));
   }
 
+  setItem(key: string, value: string) {
+    return this.multiSet([[key, value]]);
+  }
+
   async multiSet(pairs: StoragePair[]) {
     if (
       this.capacityBytes < Infinity &&
