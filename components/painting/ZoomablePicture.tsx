@@ -1,0 +1,89 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type LayoutRectangle } from 'react-native';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useDerivedValue,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { RoundButton } from '@/components/kit/RoundButton';
+import { useTheme } from '@/components/kit/theme';
+import { PICTURE_ASPECT_RATIO } from '@/components/painting/ResultPicture';
+import { DURATIONS_MS } from '@/constants/metrics';
+
+/** At this scale the picture covers the viewport. */
+const COVER_SCALE = 1;
+const MAX_SCALE = 2;
+const MAX_TAP_DISTANCE = 20;
+
+/** Limits `offset` so that no edge of the picture moves inside the viewport. */
+function clampOffset(offset: number, pictureLength: number, viewportLength: number): number {
+  'worklet';
+  const maxOffset = Math.max(0, (pictureLength - viewportLength) / 2);
+  return clamp(offset, -maxOffset, maxOffset);
+}
+
+interface ZoomablePictureProps {
+  viewport: LayoutRectangle;
+  label: string;
+  children: ReactNode;
+}
+
+/** Pans and pinches. A double tap, or the button, switches between covering the viewport and fitting inside it. */
+export function ZoomablePicture({ viewport, label, children }: ZoomablePictureProps): ReactElement {
+  const { t } = useTranslation('painting');
+  const duration = useTheme().isMotionReduced ? 0 : DURATIONS_MS.fill;
+  const width = Math.max(viewport.width, viewport.height * PICTURE_ASPECT_RATIO);
+  const height = width / PICTURE_ASPECT_RATIO;
+  const fitScale = Math.min(viewport.width / width, viewport.height / height);
+  const scale = useSharedValue(COVER_SCALE);
+  const offset = useSharedValue({ x: 0, y: 0 });
+  const clampedOffset = useDerivedValue(() => ({
+    x: clampOffset(offset.get().x, width * scale.get(), viewport.width),
+    y: clampOffset(offset.get().y, height * scale.get(), viewport.height),
+  }));
+
+  const toggleZoom = (): void => {
+    'worklet';
+    scale.set(withTiming(scale.get() < COVER_SCALE ? COVER_SCALE : fitScale, { duration }));
+  };
+
+  const gesture = Gesture.Simultaneous(
+    Gesture.Pan().onChange(({ changeX, changeY }) => {
+      const { x, y } = clampedOffset.get();
+      offset.set({ x: x + changeX, y: y + changeY });
+    }),
+    Gesture.Pinch().onChange(({ scaleChange }) => {
+      scale.set(clamp(scale.get() * scaleChange, fitScale, MAX_SCALE));
+    }),
+    Gesture.Tap().numberOfTaps(2).maxDistance(MAX_TAP_DISTANCE).onStart(toggleZoom),
+  );
+  const animatedStyle = useAnimatedStyle(() => {
+    const { x, y } = clampedOffset.get();
+    return { transform: [{ translateX: x }, { translateY: y }, { scale: scale.get() }] };
+  });
+
+  return (
+    <GestureHandlerRootView>
+      <GestureDetector gesture={gesture}>
+        <View
+          accessible
+          role="img"
+          aria-label={label}
+          className="flex-1 items-center justify-center overflow-hidden"
+        >
+          <Animated.View style={[{ position: 'absolute', width, height }, animatedStyle]}>
+            {children}
+          </Animated.View>
+        </View>
+      </GestureDetector>
+      <View className="absolute bottom-3 left-4">
+        <RoundButton icon="scan" label={t('toggleZoom')} onPress={toggleZoom} />
+      </View>
+    </GestureHandlerRootView>
+  );
+}
