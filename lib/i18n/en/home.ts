@@ -8,6 +8,7 @@ export const home = {
     start: 'Start the type test',
   },
   latestResult: 'Latest result · {{area}}',
+  gallery: 'Your gallery',
   attempt: {
     progress: '{{answered}} of {{total}} · about {{minutes}} min left',
     resume: 'Resume',
