@@ -4,7 +4,7 @@ revision: 1
 title: "Career interests"
 area: career
 access: premium
-icon: compass
+icon: construct
 minutes: 7
 scoring: mean
 lead: top

@@ -4,7 +4,7 @@ revision: 1
 title: "Negative parenting behaviour"
 area: family_love
 access: premium
-icon: rainy
+icon: footsteps
 minutes: 4
 scoring: mean
 lead: total

@@ -4,7 +4,7 @@ revision: 1
 title: "Stress and coping"
 area: mental
 access: premium
-icon: umbrella
+icon: help-buoy
 minutes: 7
 scoring: mean
 lead: total

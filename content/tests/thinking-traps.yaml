@@ -4,7 +4,7 @@ revision: 1
 title: "Thinking traps"
 area: personality
 access: premium
-icon: extension-puzzle
+icon: glasses
 minutes: 6
 scoring: sum
 lead: top
