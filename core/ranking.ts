@@ -1,7 +1,7 @@
 import { getCategoryKey } from '@/core/ids';
 import type { Band, Category, TestPack } from '@/core/schemas/content';
 import type { Score } from '@/core/schemas/records';
-import { clamp } from '@/core/statistics';
+import { getPosition } from '@/core/statistics';
 
 export const LEADING_SCALE_COUNT = 3;
 
@@ -21,8 +21,7 @@ export interface ScoredScale {
 function getLevel(score: Score, category: Category, band: Band): number {
   if (score.percentile !== undefined) return score.percentile / 100;
   if (category.poles) return score.pct / 100;
-  const bandWidth = band.to - band.from;
-  const fraction = bandWidth === 0 ? 1 : clamp((score.raw - band.from) / bandWidth, 0, 1);
+  const fraction = getPosition(score.raw, { min: band.from, max: band.to });
   return (category.bands.indexOf(band) + fraction) / category.bands.length;
 }
 

@@ -1,3 +1,4 @@
+import { getHeadline } from '@/core/headline';
 import { getResultId } from '@/core/ids';
 import { getMedianIntervalMs } from '@/core/pace';
 import { rankScales } from '@/core/ranking';
@@ -5,6 +6,7 @@ import { getBandCue, getTypeCues, MAX_SCENE_CUE_COUNT } from '@/core/sceneCues';
 import type { TestPack } from '@/core/schemas/content';
 import type { Answer, AttemptWithAnswers, Result } from '@/core/schemas/records';
 import { scoreAnswers } from '@/core/scoring';
+import { findPortrait } from '@/core/typeAxes';
 
 /** On a short symptom screener, one answer throughout is a common and truthful response. */
 const MIN_UNIFORM_ITEM_COUNT = 10;
@@ -34,7 +36,7 @@ export function buildResult(pack: TestPack, { attempt, answers }: AttemptWithAns
     pack,
     orderedAnswers.map(({ value }) => value),
   );
-  const portrait = pack.test.types.find(({ code }) => code === scoring.typeCode);
+  const portrait = findPortrait(pack, scoring.typeCode);
   const topScales = rankScales(pack, scoring.scores).slice(0, MAX_SCENE_CUE_COUNT);
 
   return {
@@ -44,7 +46,7 @@ export function buildResult(pack: TestPack, { attempt, answers }: AttemptWithAns
     testVersion: pack.test.version,
     testTitle: pack.test.title,
     areaId: pack.test.areaId,
-    headline: portrait?.name ?? topScales[0].band.label,
+    headline: portrait?.name ?? getHeadline(pack, scoring),
     ...scoring,
     responsePattern: detectResponsePattern(orderedAnswers),
     sceneCues: portrait

@@ -1,3 +1,5 @@
+import type { Range } from '@/core/answerScales';
+
 export function getSum(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0);
 }
@@ -14,4 +16,9 @@ export function getMedian(values: number[]): number {
 
 export function clamp(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
+}
+
+/** Where `value` lies in a range, from 0 to 1. A range of zero width gives 1. */
+export function getPosition(value: number, { min, max }: Range): number {
+  return max === min ? 1 : clamp((value - min) / (max - min), 0, 1);
 }

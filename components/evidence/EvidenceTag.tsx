@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Tag } from '@/components/kit/Tag';
 import type { EvidenceLevel } from '@/core/schemas/content';
 
-const LEVEL_APPEARANCES = {
+export const LEVEL_APPEARANCES = {
   validated: { icon: 'shield-checkmark', accent: 'done' },
   'research-based': { icon: 'library', accent: 'action' },
   reflection: { icon: 'chatbubble-ellipses', accent: 'neutral' },

@@ -33,7 +33,7 @@ export function ChoiceList<T>({ label, choices, selectedValue, onSelect }: Choic
         );
         return (
           <Touchable
-            key={title}
+            key={String(value)}
             role="radio"
             aria-checked={isSelected}
             className="min-h-12 justify-center py-1.5"

@@ -1,38 +1,29 @@
-import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { Card } from '@/components/kit/Card';
-import { DetailRow } from '@/components/kit/DetailRow';
-import { PillButton } from '@/components/kit/PillButton';
-import { Screen, ScreenBody, ScreenFooter } from '@/components/kit/Screen';
-import { TopBar } from '@/components/kit/TopBar';
-import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
-import { SupportCard } from '@/components/support/SupportCard';
-import { formatResultTitle } from '@/lib/formatting';
-import { useResult } from '@/store/results';
+import { Screen } from '@/components/kit/Screen';
+import { ResultActions } from '@/components/result/ResultActions';
+import { ResultGate } from '@/components/result/ResultGate';
+import { ResultList } from '@/components/result/ResultList';
+import { ResultSummary } from '@/components/result/ResultSummary';
+import { useResultPack } from '@/components/result/useResultPack';
+import type { Result } from '@/core/schemas/records';
 
-export default function ResultScreen(): ReactElement {
-  const { t } = useTranslation('result');
-  const result = useResult(useLocalSearchParams<{ resultId: string }>().resultId);
-  if (!result) return <NotFoundScreen />;
+function ResultPage({ result }: { result: Result }): ReactElement {
+  const resultPack = useResultPack(result.testId);
+  const { pack, isLoading } = resultPack;
   return (
-    <Screen>
-      <TopBar exit="close" title={formatResultTitle(result)} />
-      <ScreenBody>
-        <SupportCard flags={result.supportFlags} />
-        {result.scores.map(({ categoryId, name, band }) => (
-          <Card key={categoryId}>
-            <DetailRow title={name} detail={band} />
-          </Card>
-        ))}
-      </ScreenBody>
-      <ScreenFooter>
-        <PillButton
-          label={t('actions.openShorts')}
-          onPress={() => router.navigate(`/result/${result.id}/shorts`)}
-        />
-      </ScreenFooter>
+    <Screen edges={['bottom']}>
+      <ResultList
+        result={result}
+        pack={pack}
+        isLoading={isLoading}
+        summary={<ResultSummary result={result} {...resultPack} />}
+      />
+      <ResultActions result={result} pack={pack} />
     </Screen>
   );
+}
+
+export default function ResultScreen(): ReactElement {
+  return <ResultGate>{(result) => <ResultPage result={result} />}</ResultGate>;
 }

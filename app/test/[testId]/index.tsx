@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { EvidenceCard } from '@/components/evidence/EvidenceCard';
 import { IntroActions } from '@/components/intro/IntroActions';
 import { TestFacts } from '@/components/intro/TestFacts';
 import { TestGuidance } from '@/components/intro/TestGuidance';
@@ -37,6 +38,7 @@ function TestIntro({ pack }: { pack: TestPack }): ReactElement {
         </View>
         <AttemptNotice state={attemptState} />
         <TestFacts test={test} />
+        <EvidenceCard pack={pack} />
         <Notice text={t('disclaimer')} />
         {test.areaId === 'mental' && <SupportLinesNotice />}
         <TestGuidance test={test} />
