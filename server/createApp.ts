@@ -16,7 +16,7 @@ import { createCorsHandler, createSecurityHeaders, setApiHeaders } from '@/serve
 import { createHealthCheck } from '@/server/http/healthCheck';
 import { createCallerRateLimiter, RATE_LIMITS } from '@/server/http/rateLimits';
 import { createRequestLogger } from '@/server/http/requestLogger';
-import { parseJsonBody } from '@/server/http/requestParsing';
+import { parseSmallBody } from '@/server/http/requestParsing';
 import { createWebRouter } from '@/server/http/webRouter';
 import { createRecordsRouter } from '@/server/records/recordsRouter';
 
@@ -40,8 +40,10 @@ export function createApp(dependencies: AppDependencies): Express {
 
   app.use(setApiHeaders, createCorsHandler(settings.ALLOWED_ORIGINS));
   app.get('/health', createHealthCheck(database));
-  app.use(createAuthenticator(context), createCallerRateLimiter(rateLimits), parseJsonBody);
+  app.use(createAuthenticator(context), createCallerRateLimiter(rateLimits));
+  // The records router parses its own, larger bodies.
   app.use(createRecordsRouter(context));
+  app.use(parseSmallBody);
   app.use(createContentRouter(context));
   app.use(createAuthRouter(context));
   app.use(createAccountRouter(context));

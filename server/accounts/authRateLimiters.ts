@@ -20,10 +20,7 @@ function getEmailAndAddressKey(request: Request): string {
 
 export function createAuthRateLimiters(rateLimits: RateLimits): AuthRateLimiters {
   const validEmailsOnly = { skip: (request: Request): boolean => getEmailKey(request) === '' };
-  const failuresOnly = {
-    ...validEmailsOnly,
-    skipSuccessfulRequests: true,
-  };
+  const failuresOnly = { ...validEmailsOnly, skipSuccessfulRequests: true };
   return {
     limitAuthRequests: createRateLimiter(rateLimits.authRequestsPerAddress, getAddressKey),
     // In this order, guesses from one address are refused before they can lock the account's owner out.

@@ -9,7 +9,12 @@ interface ActiveSession extends StoredSession {
   userId: string;
 }
 
-const sessionsByRequest = new WeakMap<Request, StoredSession>();
+declare module 'express-serve-static-core' {
+  interface Request {
+    /** The session of the request's token, which may be expired or ownerless. */
+    session?: StoredSession;
+  }
+}
 
 function isActive(session: StoredSession | undefined): session is ActiveSession {
   return session !== undefined && session.userId !== null && session.expiresAtMs > Date.now();
@@ -20,18 +25,17 @@ export function createAuthenticator({ database, commitWrite }: AppContext): Requ
   return async (request, _response, next) => {
     const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
     const session = token === undefined ? undefined : findSession(database, token);
-    if (session) sessionsByRequest.set(request, session);
+    request.session = session;
     if (isActive(session) && isRenewalDue(session)) await commitWrite(() => renewSession(database, session));
     next();
   };
 }
 
 export function isSignedIn(request: Request): boolean {
-  return isActive(sessionsByRequest.get(request));
+  return isActive(request.session);
 }
 
-export function requireSession(request: Request): ActiveSession {
-  const session = sessionsByRequest.get(request);
+export function requireSession({ session }: Request): ActiveSession {
   if (isActive(session)) return session;
   if (session?.userId === null) throw createAccountDeletedError();
   throw new ApiError('session_expired', 'the session token is missing, unknown or expired');

@@ -1,5 +1,5 @@
 import type { Database } from 'better-sqlite3';
-import { type Request, type RequestHandler, Router } from 'express';
+import { type Request, type RequestHandler, type Response, Router } from 'express';
 import type * as z from 'zod';
 
 import { attemptSchema, attemptWithAnswersSchema } from '@/core/schemas/records';
@@ -18,7 +18,7 @@ import type { AppContext } from '@/server/context';
 import { ApiError } from '@/server/http/ApiError';
 import { requireUserId } from '@/server/http/authentication';
 import { forEachInField } from '@/server/http/fieldPaths';
-import { parseInput } from '@/server/http/requestParsing';
+import { parseInput, parseLargeBody } from '@/server/http/requestParsing';
 import { saveAnswers } from '@/server/records/answers';
 import { saveAttempt } from '@/server/records/attempts';
 import { listCheckInsOfUndeletedGoals, saveCheckIn } from '@/server/records/checkIns';
@@ -30,75 +30,73 @@ import { pullChanges } from '@/server/records/pullChanges';
 import { saveResultVisual } from '@/server/records/results';
 import { saveShortProgress } from '@/server/records/shortProgress';
 
-type Write<Input, Output = void> = (database: Database, userId: string, input: Input) => Output;
-
-/** Authenticates the request, validates its body and commits `write` atomically. */
-function commitRequest<Body, Output>(
+/** Authenticates, validates the body and commits `write`. Its return value is the response, or else 204. */
+function createWriteHandlers<Body>(
   { database, commitWrite }: AppContext,
-  request: Request,
   schema: z.ZodType<Body>,
-  write: Write<Body, Output>,
-): Promise<Output> {
-  const userId = requireUserId(request);
-  const body = parseInput(schema, request.body);
-  return commitWrite(() => {
-    assertUserExists(database, userId);
-    return write(database, userId, body);
-  });
+  write: (userId: string, body: Body, params: Request['params']) => object | void,
+): RequestHandler[] {
+  async function handleWrite(request: Request, response: Response): Promise<void> {
+    const userId = requireUserId(request);
+    const body = parseInput(schema, request.body);
+    const responseBody = await commitWrite(() => {
+      assertUserExists(database, userId);
+      return write(userId, body, request.params);
+    });
+    if (responseBody) response.json(responseBody);
+    else response.status(204).end();
+  }
+  return [parseLargeBody, handleWrite];
 }
 
 /** Handles a body whose `field` is an array of independent records. */
-function createBatchHandler<Field extends string, Entry>(
+function createBatchHandlers<Field extends string, Entry>(
   context: AppContext,
   schema: z.ZodType<Record<Field, Entry[]>>,
   field: Field,
-  saveEntry: Write<Entry>,
-): RequestHandler {
-  return async (request, response) => {
-    await commitRequest(context, request, schema, (database, userId, body) =>
-      forEachInField(field, body[field], (entry) => saveEntry(database, userId, entry)),
-    );
-    response.status(204).end();
-  };
+  saveEntry: (database: Database, userId: string, entry: Entry) => void,
+): RequestHandler[] {
+  return createWriteHandlers(context, schema, (userId, body) =>
+    forEachInField(field, body[field], (entry) => saveEntry(context.database, userId, entry)),
+  );
 }
 
 function addAttemptRoutes(router: Router, context: AppContext): void {
-  router.put('/answers', async (request, response) => {
-    await commitRequest(context, request, putAnswersSchema, (database, userId, { answers }) =>
+  const { database } = context;
+  router.put(
+    '/answers',
+    createWriteHandlers(context, putAnswersSchema, (userId, { answers }) =>
       saveAnswers(database, userId, answers),
-    );
-    response.status(204).end();
-  });
-
-  router.put('/attempts/:id', async (request, response) => {
-    await commitRequest(context, request, attemptSchema, (database, userId, attempt) => {
-      if (attempt.id !== request.params.id)
-        throw new ApiError('invalid_request', 'must equal the id in the path', 'id');
+    ),
+  );
+  router.put(
+    '/attempts/:id',
+    createWriteHandlers(context, attemptSchema, (userId, attempt, { id }) => {
+      if (attempt.id !== id) throw new ApiError('invalid_request', 'must equal the id in the path', 'id');
       saveAttempt(database, userId, attempt);
-    });
-    response.status(204).end();
-  });
-
-  router.post('/results', async (request, response) => {
-    response.json({
-      result: await commitRequest(context, request, attemptWithAnswersSchema, completeAttempt),
-    });
-  });
+    }),
+  );
+  router.post(
+    '/results',
+    createWriteHandlers(context, attemptWithAnswersSchema, (userId, completion) => ({
+      result: completeAttempt(database, userId, completion),
+    })),
+  );
 }
 
 function addBatchRoutes(router: Router, context: AppContext): void {
-  router.put('/goals', createBatchHandler(context, putGoalsSchema, 'goals', saveGoal));
-  router.put('/checkins', createBatchHandler(context, putCheckInsSchema, 'checkIns', saveCheckIn));
-  router.put('/notes', createBatchHandler(context, putNotesSchema, 'notes', saveNote));
+  router.put('/goals', createBatchHandlers(context, putGoalsSchema, 'goals', saveGoal));
+  router.put('/checkins', createBatchHandlers(context, putCheckInsSchema, 'checkIns', saveCheckIn));
+  router.put('/notes', createBatchHandlers(context, putNotesSchema, 'notes', saveNote));
   router.put(
     '/short-progress',
-    createBatchHandler(context, putShortProgressSchema, 'shortProgress', saveShortProgress),
+    createBatchHandlers(context, putShortProgressSchema, 'shortProgress', saveShortProgress),
   );
   router.put(
     '/result-visuals',
-    createBatchHandler(context, putResultVisualsSchema, 'visuals', saveResultVisual),
+    createBatchHandlers(context, putResultVisualsSchema, 'visuals', saveResultVisual),
   );
-  router.post('/guest/merge', createBatchHandler(context, guestMergeSchema, 'attempts', mergeGuestAttempt));
+  router.post('/guest/merge', createBatchHandlers(context, guestMergeSchema, 'attempts', mergeGuestAttempt));
 }
 
 function addReadRoutes(router: Router, { database }: AppContext): void {

@@ -104,6 +104,17 @@ describe('invalid input', () => {
     expectError(await user.put('/goals', { padding: 'x'.repeat(3_000_000) }), 'payload_too_large');
   });
 
+  test('routes other than record writes have a 32 KB limit', async () => {
+    expectError(await api.guest.post('/auth/login', { padding: 'x'.repeat(40_000) }), 'payload_too_large');
+  });
+
+  test('a large batch without a session answers session_expired, so that the app keeps it', async () => {
+    expectError(
+      await api.guest.put('/goals', { goals: Array(MAX_BATCH_SIZE).fill(createGoal()) }),
+      'session_expired',
+    );
+  });
+
   test('a full batch of the longest notes is within the size limit', async () => {
     const notes = Array(MAX_BATCH_SIZE).fill(createNote({ text: '語'.repeat(MAX_NOTE_LENGTH) }));
     expect((await user.put('/notes', { notes })).status).toBe(204);

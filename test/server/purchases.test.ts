@@ -42,6 +42,14 @@ test('a repeated purchase returns the same entitlement', async () => {
   });
 });
 
+test('an account that is deleted during verification answers account_deleted', async () => {
+  queryStore.mockImplementationOnce(async () => {
+    await user.delete('/account');
+    return subscription;
+  });
+  expectError(await user.post('/purchases', PURCHASE), 'account_deleted');
+});
+
 describe('ownership', () => {
   test("another account's purchase grants nothing", async () => {
     await (await api.registerUser()).post('/purchases', PURCHASE);
@@ -112,6 +120,11 @@ describe('refresh', () => {
       isPremium: true,
       expiresAt: toDateTime(expiresAtMs),
     });
+  });
+
+  test('a store call that times out does not downgrade', async () => {
+    queryStore.mockReturnValue(new Promise(() => {}));
+    expect((await user.get('/entitlement')).body.isPremium).toBe(true);
   });
 
   test('a failed store call is not repeated on the next request', async () => {

@@ -11,7 +11,7 @@ import { createPack } from '@/test/server/support/contentFixtures';
 import { expectError } from '@/test/server/support/expectError';
 import { closeAfterTest, createTemporaryDirectory } from '@/test/server/support/lifecycle';
 import { buyPremium, createCompletion, createGoal } from '@/test/server/support/recordFixtures';
-import { spawnEntry, startServerProcess } from '@/test/server/support/serverProcess';
+import { spawnScript, startServerProcess } from '@/test/server/support/serverProcess';
 
 async function startRelease(dataDirectory = createTemporaryDirectory()) {
   const server = closeAfterTest(await startServerProcess(dataDirectory));
@@ -43,7 +43,7 @@ test('it has no stand-ins or test logins', async () => {
 });
 
 test('it exits with a message on an invalid setting', async () => {
-  const { exited } = spawnEntry(['server/main.ts'], { DATA_DIR: createTemporaryDirectory(), PORT: 'eighty' });
+  const { exited } = spawnScript(['start'], { DATA_DIR: createTemporaryDirectory(), PORT: 'eighty' });
   expect(await exited).toEqual({ exitCode: 1, stderr: expect.stringContaining('Invalid setting PORT') });
 });
 
@@ -100,7 +100,7 @@ test('a backup of the running server can be started as DATA_DIR', async () => {
   await user.put('/goals', { goals: [createGoal()] });
   const backupDirectory = path.join(createTemporaryDirectory(), 'backup');
 
-  await spawnEntry(['server/admin.ts', 'backup', backupDirectory], { DATA_DIR: dataDirectory }).exited;
+  await spawnScript(['admin', 'backup', backupDirectory], { DATA_DIR: dataDirectory }).exited;
 
   const restoredServer = await startRelease(backupDirectory);
   expect((await createClient(restoredServer.url, user.token).get('/goals')).body.goals).toMatchObject([

@@ -1,15 +1,13 @@
-import { loadContent } from '@/content/build/loadContent';
 import { seedLogins } from '@/dev/server/seedLogins';
 import { TEST_LOGINS } from '@/dev/testLogins';
 import { DAY_MS } from '@/server/durations';
 import { createClient } from '@/test/server/support/apiClient';
 import { type Api, startApi } from '@/test/server/support/lifecycle';
-
-const content = loadContent();
+import { getContent } from '@/test/support/packs';
 
 let api: Api;
 beforeEach(async () => {
-  api = await startApi({ content, seedLogins: true });
+  api = await startApi({ content: getContent(), seedLogins: true });
 });
 
 async function logIn(login = TEST_LOGINS.premium) {

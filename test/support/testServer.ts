@@ -5,10 +5,10 @@ import path from 'node:path';
 import type { Database } from 'better-sqlite3';
 import express from 'express';
 
-import { loadContent } from '@/content/build/loadContent';
 import type { Content } from '@/core/contentExport';
 import { seedLogins } from '@/dev/server/seedLogins';
 import { createStandIns } from '@/dev/server/standIns';
+import { createStoreAccountRouter } from '@/dev/server/storeAccount';
 import { publishContent } from '@/server/content/publishContent';
 import { createApp } from '@/server/createApp';
 import { openDatabase } from '@/server/database/openDatabase';
@@ -19,6 +19,7 @@ import type { Services } from '@/server/services';
 import { readSettings } from '@/server/settings';
 import { createFailureInjector, type FailureRule } from '@/test/support/failureInjection';
 import { startLocalServer } from '@/test/support/localServer';
+import { getContent } from '@/test/support/packs';
 
 export type { FailureRule };
 
@@ -50,12 +51,10 @@ const HIGH_RATE_LIMITS = Object.fromEntries(
   Object.entries(RATE_LIMITS).map(([name, rateLimit]) => [name, { ...rateLimit, limit: 1_000_000 }]),
 ) as RateLimits;
 
-let repositoryContent: Content | undefined;
-
 /** Starts the real app, with the dev stand-ins, on an in-memory database and a free loopback port. */
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
   const database = openDatabase(':memory:');
-  publishContent(database, options.content ?? (repositoryContent ??= loadContent()));
+  publishContent(database, options.content ?? getContent());
   if (options.seedLogins) await seedLogins(database);
 
   const dataDirectory = mkdtempSync(path.join(tmpdir(), 'tarn-test-'));
@@ -74,7 +73,9 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
 
   let failureRule: FailureRule | undefined;
   const injectFailure = createFailureInjector(() => failureRule, options.webDirectory);
-  const server = await startLocalServer(express().use(injectFailure, app));
+  const server = await startLocalServer(
+    express().use(injectFailure, createStoreAccountRouter(settings), app),
+  );
 
   return {
     url: server.url,

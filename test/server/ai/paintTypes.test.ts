@@ -7,7 +7,7 @@ import { readSettings } from '@/server/settings';
 import { startAiApi, TYPE_REQUEST } from '@/test/server/ai/support/aiApi';
 import { respondWithImage, respondWithJson, startModelServer } from '@/test/server/ai/support/modelServer';
 import { createTemporaryDirectory } from '@/test/server/support/lifecycle';
-import { spawnEntry } from '@/test/server/support/serverProcess';
+import { spawnScript } from '@/test/server/support/serverProcess';
 import { getPack } from '@/test/support/packs';
 
 async function startApiWithoutPainter() {
@@ -24,7 +24,7 @@ test('admin paint-types prints the address of each of the 16 paintings', async (
   database.close();
   const model = await startModelServer(respondWithImage());
 
-  const { child, exited } = spawnEntry(['server/admin.ts', 'paint-types'], {
+  const { child, exited } = spawnScript(['admin', 'paint-types'], {
     DATA_DIR: dataDirectory,
     IMAGE_MODEL_URL: model.url,
   });
@@ -33,7 +33,7 @@ test('admin paint-types prints the address of each of the 16 paintings', async (
 });
 
 test('admin paint-types names the missing setting', async () => {
-  const { exited } = spawnEntry(['server/admin.ts', 'paint-types'], { DATA_DIR: createTemporaryDirectory() });
+  const { exited } = spawnScript(['admin', 'paint-types'], { DATA_DIR: createTemporaryDirectory() });
   expect(await exited).toEqual({ exitCode: 1, stderr: 'IMAGE_MODEL_URL must be set\n' });
 });
 
