@@ -216,7 +216,7 @@ scales:
           body: "You notice the new haircut, the odd noise in the engine and the figure that differs from last month’s. People rely on you to remember what really happened. Experience is such a good guide for you that it is hardest to leave just when circumstances have changed."
         action:
           title: "Join three dots"
-          body: "At the end of the week, recall three things you noticed about one part of your life. Ask where they would lead if they carried on for a year. You already collect better evidence than most forecasters, so allow yourself the forecast."
+          body: "At the end of the week, recall three things you noticed about one part of your life. Ask where they would lead if they carried on for a year. You have already collected the evidence, so allow yourself the forecast."
           goal: { title: "Look for a pattern in my week", category: growth, perWeek: 1 }
 
   - key: TF
@@ -272,7 +272,7 @@ scales:
         action:
           title: "Give each adviser its own job"
           body: "Split a hard choice into two questions. Let reason answer ‘What needs to happen?’ and let care answer ‘How can it be done decently?’ Take them in turn, a few minutes each, so that neither keeps interrupting the other."
-          goal: { title: "Decide what, then decide how", category: mind, perWeek: 1 }
+          goal: { title: "Split a hard choice into what and how", category: mind, perWeek: 1 }
       - id: close-first
         from: 1
         label: "Head just ahead of heart"
@@ -296,7 +296,7 @@ scales:
         action:
           title: "Find out what they came for"
           body: "The next time somebody brings you a trouble, try ‘Do you want ideas, or shall I just listen?’ Then do what they choose. Treat it as getting the brief right. Quite often they will ask for your ideas five minutes later."
-          goal: { title: "Ask ‘ideas or listening?’", category: love, perWeek: 2 }
+          goal: { title: "Ask if a friend wants ideas or an ear", category: love, perWeek: 2 }
       - id: clear-first
         from: 11
         label: "Clearly led by the head"
@@ -307,7 +307,7 @@ scales:
           body: "You point out the hole in an argument because you assume its owner would want to know, as you would. You can keep a clear head over choices that others find too painful to make. What you approve of often goes unsaid, though, since it needs no fixing."
         action:
           title: "Report the parts that work"
-          body: "A review that lists only faults is an incomplete one. When you look over what someone has made or done, name a specific thing they got right and explain why it works. From a person known never to flatter, that will be remembered for years."
+          body: "A review that lists only faults is an incomplete one. When you look over what someone has made or done, name a specific thing they got right and explain why it works. From a person known never to flatter, that counts for a great deal."
           goal: { title: "Give one piece of precise praise", category: social, perWeek: 3 }
 
   - key: JP
@@ -434,7 +434,7 @@ types:
       - "You may put up with a problem for months to avoid one awkward conversation."
       - "Loyalty can keep you in an arrangement that has stopped serving anyone."
     work: "You are likely to be happiest where careful, practical effort helps people you can actually see, among colleagues who treat each other decently. Extra duties drift your way because you do them well. Keep a record of what you carry, and let someone know before it becomes too much."
-    relationships: "You love by paying attention, and you may hope to be noticed just as closely in return. Few people are as observant as you, so a missed hint rarely means a lack of love. Asking plainly gives them the pleasure of looking after you for once."
+    relationships: "You love by paying attention, and you may hope to be noticed just as closely in return. Not everyone watches as closely as you do, so a missed hint need not mean a lack of love. Asking plainly gives them the pleasure of looking after you for once."
     motifs:
       - { motif: cabin, trait: "Makes others feel safe" }
       - { motif: swans, trait: "Lasting loyalty" }
@@ -714,7 +714,7 @@ items:
   - { scale: SN, pole: S, text: "I am a realist who takes things as they are." }
   - { scale: EI, pole: I, text: "A whole weekend in my own company is my idea of a treat." }
   - { scale: JP, pole: J, text: "I enjoy having my week mapped out before it begins." }
-  - { scale: TF, pole: F, text: "In the big decisions, I follow my heart." }
+  - { scale: TF, pole: F, text: "I will turn down the option that wins on paper if my heart is elsewhere." }
   - { scale: EI, pole: E, text: "I do my best thinking out loud, with someone to bounce off." }
   - { scale: TF, pole: T, text: "People come to me when they want a frank opinion with no sugar on it." }
   - { scale: SN, pole: N, text: "I enjoy a good theory, whether or not it has a use." }
@@ -728,9 +728,9 @@ items:
   - { scale: JP, pole: P, text: "I keep my options open so that I can take whatever chance comes along." }
   - { scale: TF, pole: T, text: "I enjoy testing an argument to see whether it holds." }
   - { scale: JP, pole: J, text: "A steady routine brings out the best in me." }
-  - { scale: SN, pole: S, text: "I would rather master a proven method than invent a new one." }
+  - { scale: SN, pole: S, text: "Give me a tried and tested method and I am in my element." }
   - { scale: TF, pole: F, text: "I will gladly let a point go to keep the warmth between us." }
-  - { scale: EI, pole: I, text: "I am a private person, and people get to know me slowly." }
+  - { scale: EI, pole: I, text: "I like to let people get to know me slowly." }
   - { scale: TF, pole: T, text: "I show that I care by working out how to fix the problem." }
   - { scale: JP, pole: P, text: "I like to dive in and let a project find its own shape." }
   - { scale: EI, pole: E, text: "After a hard week, going out with people is what restores me." }
@@ -739,7 +739,7 @@ items:
   - { scale: TF, pole: F, text: "I judge a choice first by how it will feel for the people involved." }
   - { scale: JP, pole: J, text: "I like to make a decision early and have it settled." }
   - { scale: SN, pole: S, text: "I describe things exactly as they happened, in plain words." }
-  - { scale: JP, pole: P, text: "I do my best work in bursts, when the moment feels right." }
+  - { scale: JP, pole: P, text: "I have a knack for picking up whichever job suits the moment." }
   - { scale: SN, pole: N, text: "I look for the hidden meaning in ordinary events." }
   - { scale: EI, pole: E, text: "I am often the one who gets the conversation going." }
   - { scale: TF, pole: T, text: "To me, fairness means one standard for everyone, including the people I love." }
@@ -753,13 +753,13 @@ items:
   - { scale: SN, pole: N, text: "I love imagining how differently we might live in fifty years." }
   - { scale: TF, pole: F, text: "I would rather be known for my warmth than for my sharp judgement." }
   - { scale: SN, pole: S, text: "The conversations I enjoy most are about real, everyday things." }
-  - { scale: JP, pole: J, text: "I finish one thing properly before I start the next." }
+  - { scale: JP, pole: J, text: "Ticking off the last thing on a list is a high point of my day." }
   - { scale: EI, pole: I, text: "Two or three close people are all the company I need." }
-  - { scale: SN, pole: N, text: "I bring the big idea, and gladly leave the details for later." }
+  - { scale: SN, pole: N, text: "I am happiest at the big-idea stage of a project." }
   - { scale: TF, pole: T, text: "In an emotional discussion, I am the one who brings it back to reason." }
   - { scale: EI, pole: E, text: "I feel at home in a room full of noise and chatter." }
   - { scale: JP, pole: P, text: "I trust myself to improvise on the day." }
   - { scale: EI, pole: I, text: "When something big happens, I like to take it in alone before telling anyone." }
   - { scale: SN, pole: S, text: "I am the one who keeps an eye on the practical details." }
-  - { scale: TF, pole: F, text: "I am soft-hearted, and I would not want to be otherwise." }
+  - { scale: TF, pole: F, text: "I am glad to be the soft-hearted sort." }
   - { scale: JP, pole: J, text: "I am the one who turns ‘sometime’ into a date and a time." }
