@@ -28,6 +28,7 @@ evidence:
   sample: "7,000 online volunteers, collected by John A. Johnson and republished in the R package lvmcomp. They answered these statements as part of the longer IPIP-NEO-300. We do not know their age or sex, or how they were drawn from his larger sample."
   limits:
     - "You are compared with people who chose to take a personality test online. Where a result says ‘most people’, it means most of them."
+    - "The volunteers mostly rated themselves as open, kind and dutiful, so middling answers on those traits can put you in a lower band."
     - "Each facet rests on four statements, so a small gap between two facets may mean nothing."
     - "This is your own view of yourself. Your mood today can colour it, and people who know you might answer differently."
     - "Worry and Low spirits, published as Anxiety and Depression, are lasting traits. They do not screen for any condition."
