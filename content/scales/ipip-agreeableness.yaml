@@ -115,15 +115,15 @@ scales:
     bands:
       - id: low
         fromPercentile: 0
-        label: "Willing to play the game"
-        meaning: "You are readier than most people to use an angle or an advantage, or franker in admitting it."
+        label: "Pragmatic about tactics"
+        meaning: "You rule out using an angle or an advantage less firmly than most people, or you answered more frankly."
         motifs: [boat, reeds]
         insight:
-          title: "You can see the levers"
-          body: "You notice who needs flattering, which rule is never enforced and when to keep a card back. Most people describe themselves as very straight, so even a little of this stands out. It gets things done, though anyone who once feels handled will start checking your sincere moments too."
+          title: "You did not claim to be a saint"
+          body: "Most people describe themselves as very straight, so admitting to even a little strategy stands out. Perhaps you notice who likes a compliment, or when to keep a card back. That gets things done. It is best used sparingly, since anyone who once feels handled will start checking your sincere moments too."
         action:
           title: "Try the front door"
-          body: "Where you would normally manoeuvre, say just what you want and what is in it for you: ‘I’ll be honest, this would make my week easier.’ See how the result compares. An open request leaves nothing to keep track of, and works again next time."
+          body: "Where you might be tempted to manoeuvre, say just what you want and what is in it for you: ‘I’ll be honest, this would make my week easier.’ See how the result compares. An open request leaves nothing to keep track of, and works again next time."
           goal: { title: "Ask openly for what I want", category: social, perWeek: 2 }
       - id: middle
         fromPercentile: 30
@@ -199,12 +199,12 @@ scales:
     bands:
       - id: low
         fromPercentile: 0
-        label: "Ready for a row"
+        label: "Willing to answer back"
         meaning: "You are more willing than most people to argue, answer back or settle a score."
         motifs: [waterfall, lighthouse]
         insight:
           title: "The perfect retort arrives on time"
-          body: "Other people think of it on the stairs. You think of it at once, and say it. Nobody walks over you, and a good row may even leave you refreshed. The other person can be on a slower clock, still turning over one sentence weeks after you considered the air cleared."
+          body: "Other people think of it on the stairs. You tend to think of it at once, and sometimes it gets out. You are hard to walk over, and a row may even leave you refreshed. The other person can be on a slower clock, still turning over one sentence weeks after you considered the air cleared."
         action:
           title: "Leave your best line unsaid"
           body: "In your next disagreement, argue the issue as hard as you like at an ordinary volume, and keep back the one remark that is about them. You will know it by how good it would feel. Without it, they can afford to admit that you are right."
@@ -283,7 +283,7 @@ scales:
     bands:
       - id: low
         fromPercentile: 0
-        label: "Unsentimental"
+        label: "Cool-headed about hardship"
         meaning: "Hard-luck stories sway you less than they sway most people."
         motifs: [cairn, lighthouse]
         insight:
