@@ -104,9 +104,9 @@ scales:
           title: "‘Leave it with me’"
           body: "You assume that you will work it out, and so you begin, persist and usually do. It is a belief that helps to make itself true. The question it can crowd out is whether you have the time, because being able to do each of six things feels much like being able to do all six."
         action:
-          title: "Ask how long the last one took"
-          body: "Before you take something on, look up what a similar job really cost you in hours, and find those hours in your diary. If they are not there, offer a later date. Your ability was never the part in doubt."
-          goal: { title: "Find the hours before saying yes", category: career, perWeek: 2 }
+          title: "One in, one out"
+          body: "Treat your commitments like a full shelf. Before saying ‘Leave it with me’ again, name the thing that will be finished, postponed or handed back to make room. If nothing can come off, offer a later date. Your ability was never the part in doubt."
+          goal: { title: "Make room before taking on more", category: career, perWeek: 2 }
 
   - key: C2
     name: "Tidiness"
@@ -161,8 +161,8 @@ scales:
         meaning: "You feel less tightly bound by rules and undertakings than most people say they do."
         motifs: [boat, birds]
         insight:
-          title: "It was true on the day you said it"
-          body: "Then circumstances changed, and it seemed only sensible that the arrangement should change too. You are seldom trapped by a pointless rule. The difficulty is that other people build on what you tell them, and you may never see the afternoon that they arranged around it."
+          title: "Circumstances get a say"
+          body: "When a rule or an arrangement has stopped making sense, you may think it only reasonable to adjust it. Nearly everyone does so at times, and you may just be readier to admit it. Other people build on what they are told, though, and you do not always see the afternoon that they arranged around it."
         action:
           title: "Say how firm it is"
           body: "When you agree to something, tell the person whether it is a promise or a probably. Make fewer of the first kind and guard them. If a probably starts to slip, let them know that same day, while they can still make other plans."
