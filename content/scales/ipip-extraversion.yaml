@@ -127,7 +127,7 @@ scales:
           goal: { title: "Arrange some one-to-one time", category: social, perWeek: 1 }
       - id: middle
         fromPercentile: 30
-        label: "Likes a tableful"
+        label: "Enjoys a modest crowd"
         meaning: "You enjoy groups about as much as most people, and are glad of some space afterwards."
         motifs: [campfire, jetty]
         insight:
@@ -262,7 +262,7 @@ scales:
         action:
           title: "Be your own bad influence"
           body: "Find something safe that gives you a small flutter when you imagine it, like a climbing taster or a gig by a band you have never heard. Say yes before you have finished thinking of reasons. A flutter is the right size, and dread is too big."
-          goal: { title: "Do something with a flutter in it", category: growth, perWeek: 1 }
+          goal: { title: "Do something safe but exciting", category: growth, perWeek: 1 }
       - id: high
         fromPercentile: 70
         label: "Drawn to a thrill"
@@ -278,7 +278,7 @@ scales:
 
   - key: E6
     name: "High spirits"
-    description: "How often you feel and show joy, fun and laughter. Published as Cheerfulness. A lower score does not mean that you are sad."
+    description: "How often you feel and show joy, fun and laughter. Published as Cheerfulness. A lower score need not mean that you are sad."
     direction: neutral
     bands:
       - id: low
