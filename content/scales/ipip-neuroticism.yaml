@@ -147,7 +147,7 @@ scales:
           body: "A slow queue or a careless reply, and your jaw is tight before you have formed an opinion. Often there is something you care about underneath, such as fairness or being taken seriously. The pity is that when it comes out hot, people remember the temperature and miss the point."
         action:
           title: "Cool first, answer second"
-          body: "Learn your earliest sign, whether it is a hot face or fast typing. When it shows, step away for ten minutes and breathe out slowly, without rehearsing your case. Whatever still seems worth saying afterwards will come out in words you can stand behind."
+          body: "Learn your earliest sign, whether it is a hot face or fast typing. When it shows, step away for ten minutes and breathe out slowly, without rehearsing your case. Say what still needs saying afterwards. If your temper ever frightens you or anyone else, a doctor or counsellor can help."
           goal: { title: "Take ten minutes to cool down", category: mind, perWeek: 3 }
 
   - key: N3
@@ -273,8 +273,8 @@ scales:
           body: "You meant it in the morning, and by evening the wanting has filled the whole room. Scolding yourself afterwards seldom helps, since feeling bad is just the sort of moment that calls for a treat. Often the urge is standing in for something else, like rest, comfort or a break."
         action:
           title: "Put a staircase in the way"
-          body: "Make one temptation slightly more trouble to reach: leave the charger in another room, or delete the saved card. In the pause that this buys, ask what you are really short of. If you still want the thing, have it without the telling-off."
-          goal: { title: "Pause and ask what I need", category: mind, perWeek: 4 }
+          body: "Make one temptation slightly more trouble to reach: leave the charger in another room, or delete the saved card. In the pause that this buys, ask what you are really short of. Skip the telling-off either way. If eating, drinking or spending feels beyond your control, a doctor is a good person to tell."
+          goal: { title: "Pause before acting on a craving", category: mind, perWeek: 4 }
 
   - key: N6
     name: "Sensitivity to pressure"
