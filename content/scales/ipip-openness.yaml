@@ -74,7 +74,7 @@ scales:
       - id: low
         fromPercentile: 0
         label: "Keeps to the real world"
-        meaning: "You daydream less than most people, and keep your mind on what is there."
+        meaning: "You daydream less than most people who take this test, who are a dreamy crowd."
         motifs: [windmill, tree]
         insight:
           title: "On the bus, you are on the bus"
@@ -116,11 +116,11 @@ scales:
       - id: low
         fromPercentile: 0
         label: "Can take or leave the arts"
-        meaning: "Galleries, poems and performances draw you less than they draw most people."
+        meaning: "Galleries, poems and performances draw you less than they draw most people who take this test."
         motifs: [cairn, windmill]
         insight:
           title: "First to reach the museum café"
-          body: "You look at the painting, see that it is a painting and are ready for the next. There is no need to pretend otherwise. Your version of that pleasure may lie somewhere these questions never asked about, in a perfect pass, a well-made tool or a neatly reversed trailer."
+          body: "You may like a painting well enough and be ready for the next while your companion is still gazing. There is no need to pretend otherwise. Your version of that pleasure may lie somewhere these questions never asked about, in a perfect pass, a well-made tool or a neatly reversed trailer."
         action:
           title: "Admire something on your own terms"
           body: "Spend a few minutes watching someone do superbly a thing that you understand, in sport, cooking, engineering or anything else. Work out exactly what makes it so good. Then show it to somebody and tell them where to look."
@@ -158,7 +158,7 @@ scales:
       - id: low
         fromPercentile: 0
         label: "Feels in quiet tones"
-        meaning: "Emotions take up less of your attention than they do for most people."
+        meaning: "Emotions take up less of your attention than they do for most people who take this test."
         motifs: [cairn, jetty]
         insight:
           title: "Asked how you feel, you say what you think"
@@ -174,7 +174,7 @@ scales:
         motifs: [reeds, swans]
         insight:
           title: "The loud feelings get through"
-          body: "You well up at the wedding and know when you are furious. On an ordinary busy day, the subtler ones are asked to wait: a touch of envy, a small relief, a flicker of interest. Those are often the ones with something to say about what you want next."
+          body: "You know when you are overjoyed and when you are furious. On an ordinary busy day, the subtler ones are asked to wait: a touch of envy, a small relief, a flicker of interest. Those are often the ones with something to say about what you want next."
         action:
           title: "Go back for a faint one"
           body: "In the evening, recall a moment when something shifted slightly in you and you carried on regardless. Stay with it for a minute and look for the exact word. ‘Wistful’ or ‘left out’ will tell you much more than ‘a bit off’ can."
