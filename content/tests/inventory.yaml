@@ -30,6 +30,7 @@ evidence:
     - "Our own scales have four statements each, so read them as sketches. Their bands describe your answers and are not tested cut-offs."
     - "With so many scales, a few will stand out by chance. Trust a pattern across several more than any single score."
     - "The volunteers chose to take a personality test online. Where a published scale says ‘most people’, it means most of them."
+    - "The volunteers mostly rated themselves as open, kind and dutiful, so middling answers on those traits can put you in a lower band."
     - "This is your own view of yourself, and tiredness can blur it. Take a break when you notice that you are skimming."
     - "Worry and Low spirits, published as Anxiety and Depression, are lasting traits. They do not screen for any condition."
     - "A few statements ask about voting, religion and crime, in American terms. You can choose the middle answer if they do not apply or you would prefer not to say."
@@ -105,7 +106,7 @@ scales:
     bands:
       - id: low
         from: 4
-        label: "Keeps things close"
+        label: "Keeps private life private"
         meaning: "You share little of your private life, even with people you like."
         motifs: [cabin, heron]
         insight:
@@ -172,7 +173,7 @@ scales:
           goal: { title: "Use my everyday voice at a formal time", category: career, perWeek: 1 }
       - id: high
         from: 16
-        label: "It all shows"
+        label: "An expressive face and voice"
         meaning: "Your face and voice tell people what you feel as you feel it."
         motifs: [waterfall, wildflowers]
         insight:
@@ -427,7 +428,7 @@ scales:
         action:
           title: "Price it in days"
           body: "Before taking a chance with any sum, work out how many days of your ordinary living it would cover. That puts windfalls and wages in the same currency. If you could wave those days goodbye with a shrug, it really is spare."
-          goal: { title: "Think of a sum as days of living", category: growth, perWeek: 1 }
+          goal: { title: "Check that I can spare what I risk", category: growth, perWeek: 1 }
       - id: high
         from: 14
         label: "Bold with money"
@@ -449,7 +450,7 @@ scales:
     bands:
       - id: low
         from: 4
-        label: "Much the same all day"
+        label: "Steady in mood all day"
         meaning: "Your mood holds steady from hour to hour."
         motifs: [tree, jetty]
         insight:
@@ -470,7 +471,7 @@ scales:
         action:
           title: "Rule out the humble causes"
           body: "When your mood drops, run through food, water, fresh air and sleep before you consider anything deeper. See to whichever is most overdue and wait half an hour. Whatever is left after that deserves your proper attention."
-          goal: { title: "Check the basics when I dip", category: body, perWeek: 3 }
+          goal: { title: "Check food and rest when my mood dips", category: body, perWeek: 3 }
       - id: high
         from: 15
         label: "Four seasons in a day"
@@ -478,7 +479,7 @@ scales:
         motifs: [reeds, lantern]
         insight:
           title: "Each mood says that it is here for good"
-          body: "The morning’s high spirits accept three invitations, and the afternoon’s gloom wants to cancel the lot. Each feels like the truth while it lasts. It is tiring to live with, but you also have better evidence than most that a feeling, however total, will be gone before long."
+          body: "The morning’s high spirits accept three invitations, and the afternoon’s gloom wants to cancel the lot. Each feels like the truth while it lasts. It is tiring to live with, but you also have plenty of evidence that a feeling, however total, tends to move on."
         action:
           title: "Get two moods to agree"
           body: "Let no sizeable decision go out until you have looked at it in two different states of mind. Keep meals and bedtime at regular hours meanwhile, as fixed points. If the swings are disrupting your sleep, work or relationships, a doctor is a good person to tell."
@@ -547,7 +548,7 @@ scales:
           goal: { title: "Reassure someone unasked", category: love, perWeek: 2 }
       - id: middle
         from: 10
-        label: "Likes the occasional nod"
+        label: "Likes a little reassurance"
         meaning: "You want a word of reassurance when things are new or uncertain, and one usually does."
         motifs: [bridge, stepping-stones]
         insight:
@@ -556,7 +557,7 @@ scales:
         action:
           title: "Give your own verdict first"
           body: "Before asking for a second opinion, decide what you think the answer will be. Then ask, and compare. As the matches mount up, you will see which kinds of question you can now sign off alone, and where another eye really adds something."
-          goal: { title: "Predict the answer before I ask", category: growth, perWeek: 2 }
+          goal: { title: "Form my own view before asking around", category: growth, perWeek: 2 }
       - id: high
         from: 15
         label: "Needs to hear it is all right"
@@ -568,7 +569,7 @@ scales:
         action:
           title: "Let the first answer stand"
           body: "Once you have been reassured, note the words down. When the urge to ask again arrives, give it half an hour and do something absorbing. It often fades unanswered, and each time it does, you learn that you can carry a little uncertainty."
-          goal: { title: "Wait before asking a second time", category: mind, perWeek: 3 }
+          goal: { title: "Wait before seeking more reassurance", category: mind, perWeek: 3 }
 
   - key: sentimentality
     name: "Sentimentality"
@@ -587,7 +588,7 @@ scales:
         action:
           title: "Honour someone else’s treasure"
           body: "Ask a person close to you about an object or a date that they make a fuss of, and hear the story through. Put the date in your calendar or the object somewhere safe. You can look after a thing purely because it matters to them."
-          goal: { title: "Mark something that matters to them", category: love, perWeek: 1 }
+          goal: { title: "Ask about a loved one’s keepsake", category: love, perWeek: 1 }
       - id: middle
         from: 11
         label: "An occasional lump in the throat"
@@ -602,7 +603,7 @@ scales:
           goal: { title: "Share a moment that touched me", category: love, perWeek: 1 }
       - id: high
         from: 16
-        label: "Easily touched"
+        label: "Easily moved"
         meaning: "Farewells, kind gestures and things with a history move you readily."
         motifs: [swans, lantern]
         insight:
@@ -625,12 +626,12 @@ scales:
         meaning: "A critical remark hurts, and tends to stay with you."
         motifs: [cabin, reeds]
         insight:
-          title: "Nine kind comments and one other"
-          body: "You know which you can recite. Criticism seems to skip past the work and land on you, and it grows in the retelling, so that ‘This part is unclear’ has become ‘You are no good at this’ by bedtime. It hurts partly because you put so much of yourself in."
+          title: "It grows on the way home"
+          body: "Criticism seems to skip past the work and land on you, and it gains something with each retelling, so that ‘This part is unclear’ has become ‘You are no good at this’ by bedtime. You may put off opening feedback for days. It hurts partly because you put so much of yourself in."
         action:
           title: "Go back to the actual words"
           body: "A day after a remark has stung, put down exactly what was said, with nothing added. Underneath, note the smallest change that would answer it. That is the whole bill. If there is no change it could be asking for, it was not feedback, and you may bin it."
-          goal: { title: "Separate the remark from the sting", category: mind, perWeek: 1 }
+          goal: { title: "Find the useful part of a criticism", category: mind, perWeek: 1 }
       - id: middle
         from: 9
         label: "Winces, then listens"
@@ -685,7 +686,7 @@ scales:
         action:
           title: "Find out what the twinge is pointing at"
           body: "Narrow it down until you have the exact ingredient. Is it their job, or only that they work outdoors? Their house, or the friends round the table? Then look for a small helping of that ingredient that you could have this week."
-          goal: { title: "Turn a twinge into a small step", category: growth, perWeek: 1 }
+          goal: { title: "Turn envy into one small step", category: growth, perWeek: 1 }
       - id: high
         from: 14
         label: "Stung by comparison"
@@ -793,7 +794,7 @@ scales:
     bands:
       - id: low
         from: 4
-        label: "Has a long memory"
+        label: "Slow to forget a wrong"
         meaning: "Once someone has hurt you, your goodwill is slow to come back."
         motifs: [cairn, lighthouse]
         insight:
@@ -802,7 +803,7 @@ scales:
         action:
           title: "Keep the lesson, shorten the file"
           body: "Boil one old grievance down to the sentence it taught you, such as ‘I don’t lend to him.’ When the replay starts, say the sentence and turn to what is in front of you. You owe nobody forgiveness or renewed contact. This is only to get your walk back."
-          goal: { title: "Cut one replay short", category: mind, perWeek: 3 }
+          goal: { title: "Set an old grievance aside", category: mind, perWeek: 3 }
       - id: middle
         from: 10
         label: "Thaws after an apology"
@@ -821,12 +822,12 @@ scales:
         meaning: "Your warmth returns quickly after a hurt, often without being asked for."
         motifs: [wildflowers, bridge]
         insight:
-          title: "You forget that you were supposed to be cross"
-          body: "You are halfway through a friendly chat before you recall last week. People can make mistakes near you and recover, which is a great gift. With the slate wiped so often, the thing you can miss is a pattern, because every time looks like the first."
+          title: "Your friends are still angry on your behalf"
+          body: "You told them the whole story on Monday, and by Saturday you are having lunch with the villain. Staying cold is more effort than you can keep up, so people can make mistakes near you and recover. Sometimes your warmth is back so soon that they never learn it hurt."
         action:
-          title: "Forgive, and change the arrangement"
-          body: "If someone keeps letting you down in the same way, keep your goodwill and alter one practical thing. Meet where waiting is pleasant, or stop lending what you need back. How you feel about a person and what you rely on them for can be decided separately."
-          goal: { title: "Adjust for a repeated let-down", category: social, perWeek: 1 }
+          title: "Let the apology finish"
+          body: "When someone starts to say sorry, hold back your ‘Oh, don’t worry’ until they have reached the end. Then try ‘Thank you. It did sting, and we’re all right.’ You are just as forgiving, and they leave knowing what to do differently."
+          goal: { title: "Hear an apology out before I reassure", category: social, perWeek: 1 }
 
   - key: gentleness
     name: "Making allowances"
@@ -898,12 +899,12 @@ scales:
           title: "It is all in how you are asked"
           body: "Consulted beforehand, you will agree to almost anything sensible. Informed afterwards, you can find yourself fighting for an arrangement that you never much liked. What you are defending at those times is your say in the matter, and the other person is left puzzling over the curtains."
         action:
-          title: "Compare how much you each mind"
-          body: "When you and someone else want different things, each give a number from one to ten for how much it matters, and let the higher number have it. You both get a say, and it is over in seconds. Check now and then that the wins are shared."
-          goal: { title: "Settle a choice by who minds more", category: love, perWeek: 1 }
+          title: "Say what would win you over"
+          body: "When you are asked to do something another way and feel unconvinced, name the one thing that you need to keep: ‘I can do the later train, so long as we eat first.’ It saves the other person from arguing at random, and often they can simply give you it."
+          goal: { title: "Name what I need in order to agree", category: social, perWeek: 1 }
       - id: high
         from: 15
-        label: "Happy to do it your way"
+        label: "Happy to fit in with others"
         meaning: "You adjust readily to other people’s methods and wishes."
         motifs: [reeds, swans]
         insight:
@@ -922,7 +923,7 @@ scales:
     bands:
       - id: low
         from: 4
-        label: "Prefers equals to charges"
+        label: "Prefers not to be leaned on"
         meaning: "Being depended on from day to day holds little appeal for you."
         motifs: [boat, birds]
         insight:
@@ -934,7 +935,7 @@ scales:
           goal: { title: "Show someone how to do something", category: social, perWeek: 1 }
       - id: middle
         from: 11
-        label: "Tends a small garden"
+        label: "Looks after a chosen few"
         meaning: "You enjoy looking after a few people or things, so long as there is time off."
         motifs: [cabin, wildflowers]
         insight:
@@ -946,7 +947,7 @@ scales:
           goal: { title: "Take some time off from caring", category: mind, perWeek: 1 }
       - id: high
         from: 16
-        label: "Takes others under a wing"
+        label: "Loves to look after others"
         meaning: "Caring for someone and watching them come on is one of your great satisfactions."
         motifs: [tree, wildflowers]
         insight:
@@ -1146,7 +1147,7 @@ scales:
         action:
           title: "Ask what they can see from there"
           body: "When an instruction seems foolish, catch the person alone and ask what they are having to juggle. There may be a constraint that you knew nothing about. If there is not, they can now back down without anyone watching."
-          goal: { title: "Ask for the reason in private", category: career, perWeek: 1 }
+          goal: { title: "Ask the reason behind an instruction", category: career, perWeek: 1 }
       - id: middle
         from: 10
         label: "Respectful, with questions"
@@ -1158,7 +1159,7 @@ scales:
         action:
           title: "Take two questions in with you"
           body: "Before an appointment or a meeting with someone senior, put two questions on a slip of paper and hold it where they can see. ‘What are the other options?’ is nearly always a good one. The paper will speak up even if you are busy nodding."
-          goal: { title: "Prepare two questions beforehand", category: growth, perWeek: 1 }
+          goal: { title: "Take two questions to a meeting", category: growth, perWeek: 1 }
       - id: high
         from: 15
         label: "Trusts those in charge"
@@ -1170,7 +1171,7 @@ scales:
         action:
           title: "Treat speaking up as part of the service"
           body: "When something from above does not match what you can see, pass on the fact: ‘You may already know this, but the hall is booked that day.’ The decision stays with them. And if a caller claims to be official, ring back on a number you have found yourself."
-          goal: { title: "Pass a useful fact upwards", category: career, perWeek: 1 }
+          goal: { title: "Tell someone in charge what I noticed", category: career, perWeek: 1 }
 
   - key: guilt
     name: "Prick of conscience"
@@ -1189,10 +1190,10 @@ scales:
         action:
           title: "Repair it without the anguish"
           body: "Look back over the week for anyone who was put out by something you did. Acknowledge it in a sentence and offer something practical: ‘I left you with the clearing up, so next time is mine.’ Making amends works perfectly well without suffering first."
-          goal: { title: "Make one small amend", category: social, perWeek: 1 }
+          goal: { title: "Put right one small slip", category: social, perWeek: 1 }
       - id: middle
         from: 12
-        label: "Uneasy until it is mended"
+        label: "Likes to put things right"
         meaning: "You feel it when you have let someone down, and it passes once you have put it right."
         motifs: [bridge, stepping-stones]
         insight:
@@ -1235,7 +1236,7 @@ scales:
           goal: { title: "Start from my listener’s concern", category: social, perWeek: 2 }
       - id: middle
         from: 11
-        label: "Changes tone, keeps the tune"
+        label: "Adapts a little to the company"
         meaning: "You adapt your manner somewhat, and stay recognisable throughout."
         motifs: [bridge, reeds]
         insight:
@@ -1244,7 +1245,7 @@ scales:
         action:
           title: "Carry something across"
           body: "Take a side of yourself that lives in one part of your life and let it out briefly in another. Mention the hobby at work, or tell someone at home about a problem you solved. People usually like the extra room in you."
-          goal: { title: "Show a side they have not seen", category: social, perWeek: 1 }
+          goal: { title: "Show someone another side of me", category: social, perWeek: 1 }
       - id: high
         from: 16
         label: "A social chameleon"
@@ -1287,10 +1288,10 @@ scales:
         action:
           title: "Grade the job before you begin"
           body: "Ask where a mistake would really cost something, and do that part first, with your best attention. Label the remainder ‘tidy’ or ‘rough’ and hold yourself to the label. Deciding beforehand stops enjoyment from posing as importance."
-          goal: { title: "Choose where the care should go", category: career, perWeek: 2 }
+          goal: { title: "Give my best care to the vital part", category: career, perWeek: 2 }
       - id: high
         from: 16
-        label: "Sees every flaw"
+        label: "Polishes every detail"
         meaning: "You find it hard to let something go until every detail is right."
         motifs: [heron, cairn]
         insight:
@@ -1321,7 +1322,7 @@ scales:
           goal: { title: "Book one thing ahead", category: growth, perWeek: 1 }
       - id: middle
         from: 11
-        label: "Keeps a rough map"
+        label: "Plans in outline"
         meaning: "You arrange the main things ahead and fill in the rest as you go."
         motifs: [path, stepping-stones]
         insight:
@@ -1342,7 +1343,7 @@ scales:
         action:
           title: "Clock off once it has begun"
           body: "When an occasion that you arranged is under way, set an alarm for the next moment at which anything needs deciding. Until it rings, you are a guest. Each time your mind runs ahead, remind it that the alarm has that covered, and taste your food."
-          goal: { title: "Be a guest at my own plan", category: mind, perWeek: 1 }
+          goal: { title: "Relax into something I planned", category: mind, perWeek: 1 }
 
   - key: punctuality
     name: "Punctuality"
@@ -1438,7 +1439,7 @@ scales:
     bands:
       - id: low
         from: 4
-        label: "Attention on the wing"
+        label: "Attention likes to wander"
         meaning: "Your attention is easily drawn away from what you meant to be doing."
         motifs: [birds, stepping-stones]
         insight:
@@ -1567,7 +1568,7 @@ scales:
     bands:
       - id: low
         from: 4
-        label: "Keeps one foot in the room"
+        label: "Seldom lost in a story"
         meaning: "You stay aware of yourself and your surroundings, however good the story."
         motifs: [lighthouse, tree]
         insight:
@@ -1579,7 +1580,7 @@ scales:
           goal: { title: "Unwind with something hands-on", category: body, perWeek: 2 }
       - id: middle
         from: 11
-        label: "Carried off now and again"
+        label: "Swept up by the right story"
         meaning: "The right story or music can take you out of yourself, when nothing interrupts."
         motifs: [boat, jetty]
         insight:
@@ -1591,16 +1592,16 @@ scales:
           goal: { title: "Read, watch or listen undisturbed", category: mind, perWeek: 2 }
       - id: high
         from: 16
-        label: "Lost to the world"
+        label: "Gets lost in stories and music"
         meaning: "Stories, music and sights can take you over so fully that all else disappears."
         motifs: [balloon, waterfall]
         insight:
           title: "You look up and it has got dark"
-          body: "You do not so much read a book as move into it, and for an hour afterwards your own kitchen seems slightly unreal. Few pleasures are so complete. As you go in without a barrier, what you choose matters more for you than for most, and a bleak story can tint a whole day."
+          body: "You do not so much read a book as move into it, and for an hour afterwards your own kitchen seems slightly unreal. Few pleasures are so complete. As you go in without a barrier, what you choose matters, and a bleak story can tint a whole day."
         action:
           title: "Build a landing strip"
           body: "After something engrossing, take five minutes to come back before you sleep, drive or talk to anyone about plans. Put on a light, drink some water and name a few things in the room. If you have somewhere to be, set an alarm before you go in."
-          goal: { title: "Take five minutes to come back", category: mind, perWeek: 2 }
+          goal: { title: "Wind down after a gripping story", category: mind, perWeek: 2 }
 
   - key: nature
     name: "Closeness to nature"
@@ -1610,7 +1611,7 @@ scales:
     bands:
       - id: low
         from: 4
-        label: "Happy with pavements"
+        label: "Happy without the countryside"
         meaning: "Time in nature is not something you need or much miss."
         motifs: [cabin, bridge]
         insight:
@@ -1771,7 +1772,7 @@ items:
   - { scale: romanticism, text: "I am swept away by a great love story." }
   - { scale: adjusting, text: "I find my way of speaking changes to match whoever I am with." }
   - { scale: nostalgia, text: "I play certain songs to take myself back to an earlier time." }
-  - { scale: politeness, text: "I skip the greetings and go straight to what I want.", reverse: true }
+  - { scale: politeness, text: "I send one-line requests with no hello at the top.", reverse: true }
   - { scale: competitiveness, text: "I speed up when I notice someone else getting ahead of me." }
   - { scale: senses, text: "I am bothered by scratchy labels or seams in my clothes." }
   - { scale: talkativeness, text: "I can sit through a meal in company and say very little.", reverse: true }
@@ -1802,7 +1803,7 @@ items:
   - { scale: expressiveness, text: "I act out my stories with my hands and my voice." }
   - { scale: stakes, text: "I would choose a modest fixed income over a possibly larger, uncertain one.", reverse: true }
   - { scale: awe, text: "I get goosebumps when I think how old or vast the world is." }
-  - { scale: astuteness, text: "I miss hints unless someone spells them out.", reverse: true }
+  - { scale: astuteness, text: "I learn afterwards that there was a tension I never noticed.", reverse: true }
   - { scale: reassurance, text: "I need to hear that things will be fine more than once before I believe it." }
   - { scale: authority, text: "I question a senior person as freely as I would anyone else.", reverse: true }
   - { scale: nostalgia, text: "I can lose an hour looking through old photographs or messages." }
@@ -1823,7 +1824,7 @@ items:
   - { scale: toughness, text: "I feel hurt when someone corrects me bluntly.", reverse: true }
   - { scale: politeness, text: "I check that it is a good moment before I ask someone for something." }
   - { scale: planfulness, text: "I have a fallback ready in case my first plan falls through." }
-  - { scale: simplicity, text: "I like owning things that show I am doing well.", reverse: true }
+  - { scale: simplicity, text: "I would love to be the one shown to the first-class seats.", reverse: true }
   - { scale: absorption, text: "I need a moment to return to real life after a film or a book." }
   - { scale: competitiveness, text: "I turn ordinary activities into contests." }
   - { scale: reassurance, text: "I take it that all is well between me and others unless they say otherwise.", reverse: true }
@@ -1842,14 +1843,14 @@ items:
   - { scale: unconventionality, text: "I have arranged my life in ways that raise eyebrows." }
   - { scale: adjusting, text: "I have the same manner at a formal event as I do at home.", reverse: true }
   - { scale: changeability, text: "I find that my mood has turned without my knowing why." }
-  - { scale: forgiveness, text: "I give people a fresh start after they have let me down." }
+  - { scale: forgiveness, text: "I am soon making new plans with someone who has let me down." }
   - { scale: provocativeness, text: "I steer the conversation away from subjects that might ruffle someone.", reverse: true }
   - { scale: perfectionism, text: "I reread even short messages several times to get them exactly right." }
   - { scale: stakes, text: "I enjoy having some money riding on an uncertain outcome." }
   - { scale: conformity, text: "I am comfortable being the only one to vote the other way.", reverse: true }
   - { scale: gentleness, text: "I find other people’s little failings more endearing than annoying." }
   - { scale: nostalgia, text: "I leave each chapter of my life behind with hardly a backward glance.", reverse: true }
-  - { scale: fearfulness, text: "I stay relaxed around deep water, steep drops and big animals.", reverse: true }
+  - { scale: fearfulness, text: "I stay relaxed when a large, strange dog bounds up to me.", reverse: true }
   - { scale: planfulness, text: "I work out each stage of a journey well before I set off." }
   - { scale: competitiveness, text: "I want to know where I came in the ranking." }
   - { scale: politeness, text: "I cut in while other people are still speaking.", reverse: true }
@@ -1867,10 +1868,10 @@ items:
   - { scale: nurturance, text: "I get deep satisfaction from helping someone improve little by little." }
   - { scale: reward, text: "I fill with energy when something I want comes within reach." }
   - { scale: disclosure, text: "I change the subject when questions turn to my private life.", reverse: true }
-  - { scale: absorption, text: "I can sink into music until everything else disappears." }
+  - { scale: absorption, text: "I let drinks go cold beside me while a piece of music plays out." }
   - { scale: envy, text: "I catch myself wishing I could swap lives with someone I know." }
   - { scale: gentleness, text: "I am hard to please when someone does a job for me.", reverse: true }
-  - { scale: concentration, text: "I pick up my thread straight away after an interruption." }
+  - { scale: concentration, text: "I can fill in a long form without wandering off to other things." }
   - { scale: optimism, text: "I expect a run of good luck to end badly.", reverse: true }
   - { scale: sentimentality, text: "I am moved almost to tears by a small, thoughtful gesture." }
   - { scale: authority, text: "I am unimpressed by titles and uniforms.", reverse: true }
