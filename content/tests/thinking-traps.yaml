@@ -25,7 +25,7 @@ evidence:
   licence: "The questions are Tarn’s own. No published questionnaire is reproduced."
   reliability: "Not measured for these questions."
   sample: "None. Your scores are not compared with other people’s, and the bands are descriptions, not tested cut-offs."
-  original: "The original Cognitive Distortions Questionnaire, which has 15 different items, had an internal consistency of .85 in a study of 184 people and measured one general tendency."
+  original: "The original Cognitive Distortions Questionnaire, which has 15 items of its own, had an internal consistency of .85 in a study of 184 people and measured one general tendency."
   limits:
     - "The fifteen traps are teaching categories that overlap a good deal. The overall score is on firmer ground than any one of them."
     - "A painful thought can be accurate. The test cannot tell whether yours are, or whether your circumstances are simply hard."
@@ -97,7 +97,7 @@ scales:
           goal: { title: "Give a big project fifteen minutes", category: growth, perWeek: 2 }
       - id: middle
         from: 3
-        label: "Pass or fail in places"
+        label: "All or nothing in a few areas"
         meaning: "In a few areas that matter to you, anything short of right feels like nothing."
         motifs: [cairn, reeds]
         insight:
@@ -132,7 +132,7 @@ scales:
         motifs: [stepping-stones, boat]
         insight:
           title: "That was only Tuesday"
-          body: "A flat conversation or a rejected application tells you about that conversation and that application. You can go back to the same place next week with fairly fresh eyes. It gives you more attempts at things than most people allow themselves."
+          body: "A flat conversation or a rejected application tells you about that conversation and that application. You can go back to the same place next week with fairly fresh eyes. That gives you a good many more attempts at whatever you want."
         action:
           title: "Give something another go"
           body: "Even you may be carrying an old verdict from school or a first try: cannot draw, hates olives, no good at languages. Put one of them to a small new trial, and see whether it still stands."
@@ -215,7 +215,7 @@ scales:
         meaning: "Your standards work as preferences and leave room for real life."
         motifs: [birds, reeds]
         insight:
-          title: "You can sit down in an untidy room"
+          title: "Nobody is taking the register"
           body: "There are things you would like to have done by now, and they do not follow you around with a clipboard. Other people get similar slack. When you do make an effort, it tends to come from wanting the result more than from fearing the guilt."
         action:
           title: "Give a wish a time slot"
@@ -262,7 +262,7 @@ scales:
         action:
           title: "Enter for a long shot"
           body: "Since you do not reject yourself in advance, make use of it. Send a request that will probably be declined and would be wonderful if it were not: the pitch, the invitation, the question about a discount."
-          goal: { title: "Try one long shot", category: growth, perWeek: 1 }
+          goal: { title: "Ask for something unlikely", category: growth, perWeek: 1 }
       - id: middle
         from: 3
         label: "Forecasts the odd flop"
@@ -299,7 +299,7 @@ scales:
         meaning: "You think about a risk once and then get on with things."
         motifs: [bridge, boat]
         insight:
-          title: "Bridges get crossed on arrival"
+          title: "A small suitcase"
           body: "You pack for the likely weather and assume that there will be shops. Underneath is a quiet belief that you will cope with whatever turns up. Someone who worries more may find this either very soothing or slightly maddening."
         action:
           title: "Carry one worry for someone"
@@ -326,9 +326,9 @@ scales:
           title: "Every answer has a ‘yes, but’"
           body: "You look it up, ask someone, feel better for five minutes, and then think of the case they did not cover. What you are after is certainty, which no amount of thinking can supply. Meanwhile you get the tiredness of many emergencies that never took place."
         action:
-          title: "Give the questions office hours"
-          body: "Set aside fifteen minutes in the early evening for worrying. When a what-if turns up at another time, jot down a word or two and leave it until then. Some will have lost their urgency by the appointment."
-          goal: { title: "Save what-ifs for a set time", category: mind, perWeek: 5 }
+          title: "Answer with a maybe"
+          body: "Choose an everyday what-if that you have already checked once. When it comes round again, reply ‘Maybe so, maybe not’ and carry on with what is in your hands, with no searching or asking. It will feel unfinished at first. Given nothing to work with, the next question is often slower to come."
+          goal: { title: "Leave one what-if unanswered", category: mind, perWeek: 5 }
 
   - key: mind-reading
     name: "Mind reading"
@@ -337,7 +337,7 @@ scales:
     bands:
       - id: low
         from: 0
-        label: "Leaves minds unread"
+        label: "Seldom assumes disapproval"
         meaning: "You go by what people say and do, and seldom supply hidden criticism."
         motifs: [birds, bridge]
         insight:
@@ -349,7 +349,7 @@ scales:
           goal: { title: "Invite a quiet person’s real view", category: social, perWeek: 1 }
       - id: middle
         from: 3
-        label: "Fills in some silences"
+        label: "Reads into some silences"
         meaning: "With people who are hard to read, you tend to guess at disapproval."
         motifs: [heron, reeds]
         insight:
@@ -411,7 +411,7 @@ scales:
           body: "A missed call, and within seconds you have the cause, the culprit and your reply. A mind this quick at joining dots can be a gift. The cost is that you go through real anger or fright, and sometimes act on it, over events that turn out not to have happened."
         action:
           title: "Get one more fact first"
-          body: "Make it a rule that a conclusion needs a second piece of evidence before you do anything about it. Ask what you would expect to see if you were wrong, and go and look for that."
+          body: "Unless someone’s safety is at stake, make it a rule that a conclusion needs a second piece of evidence before you do anything about it. Ask what you would expect to see if you were wrong, and go and look for that."
           goal: { title: "Find a second fact before acting", category: mind, perWeek: 4 }
 
   - key: emotional-reasoning
@@ -453,7 +453,7 @@ scales:
           body: "You wake with dread and search the day for what must be wrong. You feel guilty after saying no, and conclude that it was selfish. The feelings are entirely real. Like a smoke alarm, though, they make the same noise for toast as for a fire."
         action:
           title: "Make it two sentences"
-          body: "Say ‘I feel…’ and name the emotion. Then, separately, say ‘What I know is…’ and list only things that another person could confirm. Let both be true, and base your next step on the second."
+          body: "Say ‘I feel…’ and name the emotion. Then, separately, say ‘What I know is…’ and list only things that another person could confirm. Let both be true, and base your next step on the second. The exception is feeling unsafe with someone, which is reason enough to get away."
           goal: { title: "Separate what I feel from what I know", category: mind, perWeek: 4 }
 
   - key: mental-filter
@@ -524,9 +524,9 @@ scales:
           title: "If it came easily, it does not count"
           body: "You will take credit for what half killed you. Things that you do well without strain get ‘Oh, it was nothing.’ Those may be your real talents, and they are hard for you to see for the very reason that they feel like nothing."
         action:
-          title: "Stop at thank you"
-          body: "Meet the next compliment with two words and then close your mouth. Leave out the price of the jacket and the flaw in paragraph three. Notice the itch to add something, and let it fade unscratched."
-          goal: { title: "Accept a compliment with no ‘but’", category: social, perWeek: 2 }
+          title: "Watch a beginner try it"
+          body: "Take something that you dismiss as easy, whether calming a customer or cooking without a recipe, and list the steps as if for a person who has never done it. Include every small judgement. The length of the list is what ‘nothing’ consists of."
+          goal: { title: "Give myself credit for an ‘easy’ thing", category: mind, perWeek: 2 }
       - id: high
         from: 6
         label: "Explains away the good"
@@ -589,7 +589,7 @@ scales:
     bands:
       - id: low
         from: 0
-        label: "Uses their own yardstick"
+        label: "Seldom feels behind others"
         meaning: "Other people’s successes seldom make you feel smaller."
         motifs: [boat, tree]
         insight:
@@ -605,23 +605,23 @@ scales:
         meaning: "Certain people or subjects leave you feeling behind."
         motifs: [heron, path]
         insight:
-          title: "It is always someone from your year"
-          body: "Film stars do not trouble you. It is the person who started where you did and now has the one thing you are unsure about. The sting is so selective that it is worth listening to, since it points quite precisely at something you want."
+          title: "Pleased with it until you saw theirs"
+          body: "Your run, your cake or your pay rise was a good one for most of the afternoon. Then you heard about somebody else’s, and it shrank without changing at all. You seldom ask how long they have been at it or what help they had, so the contest is lost before the terms are known."
         action:
-          title: "Turn the pang into an errand"
-          body: "Ask which exact part of their life you envy, and whether you would accept the hours and sacrifices that come with it. If you would, take one small step that way before the day is out."
-          goal: { title: "Turn a pang of envy into one step", category: growth, perWeek: 1 }
+          title: "Fill in the rest of the field"
+          body: "When one person’s result makes yours look small, call to mind five others who set out when you did, taking them as they come. Include whoever gave up or never began. You had been measuring yourself against a sample of one, picked for being in front."
+          goal: { title: "Widen an unfair comparison", category: mind, perWeek: 2 }
       - id: high
         from: 6
         label: "Often feels behind others"
         meaning: "You regularly set yourself against other people’s best and come off worse."
         motifs: [path, lantern]
         insight:
-          title: "Competing with a person who does not exist"
-          body: "You take one friend’s career, another’s kitchen and a stranger’s body, and wonder why you fall short of the result. None of them could match it either. You also know your own life from backstage, and theirs only from the stalls."
+          title: "Late, by a timetable nobody wrote"
+          body: "You find out someone’s age and do the subtraction at once. Every engagement, promotion and set of door keys is a train that you have missed. Because you only ever look at who is ahead, any progress of yours just brings new people into view, and the gap stays the same."
         action:
           title: "Change who you are up against"
-          body: "Mute the few accounts that reliably leave you flat. When the urge to rank yourself comes anyway, compare with yourself three years ago, and name something that you can do or handle now that you could not then."
+          body: "When the urge to rank yourself comes, choose the one rival who had your exact start and your exact luck: yourself, three years ago. Name something that you can do, understand or bear now that you could not then."
           goal: { title: "Compare only with my earlier self", category: mind, perWeek: 3 }
 
   - key: personalising
@@ -631,7 +631,7 @@ scales:
     bands:
       - id: low
         from: 0
-        label: "Knows what is not about them"
+        label: "Seldom takes things personally"
         meaning: "You leave other people’s moods and plain bad luck where they belong."
         motifs: [birds, lighthouse]
         insight:
@@ -650,12 +650,12 @@ scales:
           title: "You chose the restaurant"
           body: "It was your suggestion, so the slow service is somehow your doing, and you cannot taste your food until everyone looks happy. It comes from being considerate. But suggesting, inviting or merely being present is a long way from causing, and the others have probably not connected it with you at all."
         action:
-          title: "Trade a sorry for a thanks"
-          body: "When you are about to apologise for something outside your control, thank the person or sympathise instead: ‘Thanks for being patient’ or ‘What a shame about the rain.’ You stay just as warm without pleading guilty."
+          title: "Swap places with the host"
+          body: "Recall an outing that a friend arranged and that went a bit wrong. Did you hold them responsible for the rain or the queue? Assume that your companions are as reasonable as you were, say ‘What bad luck’ in place of ‘Sorry’, and go back to your meal."
           goal: { title: "Skip an apology I do not owe", category: social, perWeek: 3 }
       - id: high
         from: 6
-        label: "Feels at fault for everything"
+        label: "Quick to feel at fault"
         meaning: "You often take moods, mishaps and chance remarks to be about you."
         motifs: [cabin, birds]
         insight:
@@ -697,7 +697,7 @@ scales:
           goal: { title: "Own my part out loud", category: social, perWeek: 2 }
       - id: high
         from: 6
-        label: "Stuck on who is to blame"
+        label: "Blame takes up a lot of room"
         meaning: "Much of your thinking goes on how others have caused your difficulties."
         motifs: [path, stepping-stones]
         insight:
@@ -744,7 +744,7 @@ items:
   - { scale: what-ifs, text: "Imagining unlikely mishaps held me up over a simple decision." }
   - { scale: mental-filter, text: "Looking at something I had done, I could see only the flaws." }
   - { scale: overgeneralising, text: "One person let me down and I decided that people are all like that." }
-  - { scale: shoulds, text: "I told myself off for feeling something that I thought I should be above." }
+  - { scale: shoulds, text: "I told myself that I should be over something by now." }
   - { scale: personalising, text: "I took a general remark as a dig at me." }
   - { scale: fortune-telling, text: "While waiting for an answer, I treated bad news as certain." }
   - { scale: labelling, text: "I took a weak moment as showing the kind of person I really am." }
