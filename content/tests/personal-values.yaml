@@ -46,7 +46,7 @@ scales:
     bands:
       - id: low
         from: -6
-        label: "Own ideas matter less"
+        label: "Happy to take a trusted view"
         meaning: "Working everything out for yourself ranks below most of your other values."
         motifs: [bridge, cairn]
         insight:
@@ -58,7 +58,7 @@ scales:
           goal: { title: "Trace one opinion to its source", category: mind, perWeek: 1 }
       - id: middle
         from: -0.6
-        label: "Own ideas on some things"
+        label: "Independent on a few subjects"
         meaning: "Independent thought sits near the middle of your priorities."
         motifs: [lantern, path]
         insight:
@@ -101,7 +101,7 @@ scales:
           goal: { title: "Keep one hour for my own choice", category: growth, perWeek: 1 }
       - id: middle
         from: -0.6
-        label: "Wants a say in the how"
+        label: "Wants some room to choose"
         meaning: "Freedom to act matters about as much as your other values do."
         motifs: [path, bridge]
         insight:
@@ -110,10 +110,10 @@ scales:
         action:
           title: "Agree the what, keep the how"
           body: "The next time you say yes to something, attach one term of your own: the day, the order or the method. ‘Happy to, if I can do it on Thursday’ is usually accepted without a blink, and the task will feel more like yours."
-          goal: { title: "Add one term of my own to a yes", category: career, perWeek: 1 }
+          goal: { title: "Agree to a task on my own terms", category: career, perWeek: 1 }
       - id: high
         from: 0.6
-        label: "Freedom comes first"
+        label: "Holds freedom dear"
         meaning: "Directing your own life is among your highest priorities."
         motifs: [boat, birds]
         insight:
@@ -204,7 +204,7 @@ scales:
         motifs: [wildflowers, campfire]
         insight:
           title: "Planning dinner at breakfast"
-          body: "You don’t regard enjoyment as a reward that must be earned. It is a large part of the point, and you’re often the reason that other people stop and have a nice time. Long stretches of grind for a distant payoff ask more of you than of most."
+          body: "You don’t regard enjoyment as a reward that must be earned. It is a large part of the point, and you’re often the reason that other people stop and have a nice time. Long stretches of grind for a distant payoff ask a great deal of you."
         action:
           title: "Back the pleasures that deliver"
           body: "The morning after a treat, ask whether you’re still glad of it. Some will glow and some will turn out to have been mere habit. Move a little time or money from the second sort to the first, like a proper connoisseur."
@@ -292,9 +292,9 @@ scales:
           title: "Better blamed than sidelined"
           body: "You would take the responsibility, late nights and all, over watching someone else decide badly. Groups often need a person who feels that way. The more say you have, the more people agree with you to your face, so your information gets worse just as it begins to matter most."
         action:
-          title: "Speak last"
-          body: "In a discussion where your word carries weight, hear everyone else before you give any hint of your view. Thank whoever disagrees most. You’ll still make the call, with better facts and with people more willing to follow it."
-          goal: { title: "Hear everyone before I decide", category: career, perWeek: 2 }
+          title: "Spend some clout on someone else"
+          body: "Ask a person with less say than you what small obstacle wastes their time every week, and use your standing to get it removed. This is one of the real pleasures of influence, and it makes people glad that you are the one who has it."
+          goal: { title: "Use my influence to clear an obstacle", category: career, perWeek: 1 }
 
   - key: wealth
     name: "Wealth"
@@ -308,7 +308,7 @@ scales:
         meaning: "Being wealthy ranks below most of your other values, as it does for many people."
         motifs: [wildflowers, cabin]
         insight:
-          title: "You couldn’t say what car they drive"
+          title: "The salary is not the line you read first"
           body: "Beyond having enough, money doesn’t hold your attention, and you are hard to tempt with it. That leaves you free to choose work and friends on other grounds. The same lack of interest can mean undercharging, or staying for years on a poor deal."
         action:
           title: "Do the money for something you love"
@@ -359,7 +359,7 @@ scales:
           goal: { title: "Make a correction in private", category: social, perWeek: 1 }
       - id: middle
         from: -0.6
-        label: "Minds your name at times"
+        label: "Some care for reputation"
         meaning: "How you are regarded sits near the middle of your priorities."
         motifs: [reeds, swans]
         insight:
@@ -368,7 +368,7 @@ scales:
         action:
           title: "Let one thing be seen unpolished"
           body: "With an acquaintance you’d like to know better, skip a piece of the usual tidying up. Have them in with the laundry out, or admit that you haven’t read the book. That is often how people move from the middle band to the inner one."
-          goal: { title: "Skip one bit of polishing", category: social, perWeek: 1 }
+          goal: { title: "Let someone see me unpolished", category: social, perWeek: 1 }
       - id: high
         from: 0.6
         label: "Guards a good name"
@@ -414,7 +414,7 @@ scales:
           goal: { title: "Plan the way back from one risk", category: mind, perWeek: 1 }
       - id: high
         from: 0.6
-        label: "Security comes first"
+        label: "Sets store by security"
         meaning: "Being safe and settled ranks above most of your other values."
         motifs: [cabin, lighthouse]
         insight:
@@ -423,7 +423,7 @@ scales:
         action:
           title: "Do the rounds, then stand down"
           body: "Give your precautions one fixed slot each week, for checking the balance, the diary and whatever else you watch. When it’s done, say so to yourself, and do something that all this safety was meant to make possible."
-          goal: { title: "One weekly check, then relax", category: mind, perWeek: 1 }
+          goal: { title: "Check my safeguards once, then relax", category: mind, perWeek: 1 }
 
   - key: societal-security
     name: "A stable society"
@@ -483,9 +483,9 @@ scales:
           title: "‘We always have’ isn’t a reason"
           body: "A custom has to make its case to you like anything else, and you can drop one with little guilt. For some of your relatives, the same dish on the same day may be a way of keeping someone’s memory. Declining the custom can sound to them like declining the person."
         action:
-          title: "Ask for the story behind it"
-          body: "Get an older relative, friend or neighbour to tell you how one of their customs began and who they think of when they keep it. You aren’t signing up to anything. You may find a part worth having, in a form of your own."
-          goal: { title: "Ask about someone’s custom", category: social, perWeek: 1 }
+          title: "Start one of your own"
+          body: "Inherited customs save people the trouble of arranging to see each other, and without them it is easy to drift. Invent a fixture that you would actually enjoy, like soup on Sundays or a walk on pay day, and invite someone. You may abolish it whenever you like."
+          goal: { title: "Keep a small ritual of my own making", category: social, perWeek: 1 }
       - id: middle
         from: -0.6
         label: "Keeps the customs that fit"
@@ -526,7 +526,7 @@ scales:
           title: "You read the spirit of it"
           body: "When a regulation gets in the way of sense or kindness, you know which you’d drop. That can make you the humane one in a rigid system. Some rules, though, are the only remaining trace of an accident, and look pointless precisely because they are working."
         action:
-          title: "Find out why the fence is there"
+          title: "Ask what went wrong before"
           body: "Take a rule that irritates you and ask someone who would know what it was meant to prevent. If the reason is good, it will chafe less. If there is none, suggest a change, so that everybody gets the benefit."
           goal: { title: "Learn the reason for one rule", category: growth, perWeek: 1 }
       - id: middle
@@ -579,14 +579,14 @@ scales:
         motifs: [bridge, reeds]
         insight:
           title: "Is it worth mentioning?"
-          body: "You run that calculation several times a week, about the noise, the late reply or the unequal bill. Usually you let it go, and occasionally you speak. If you wait until the fifth time, the other person meets five helpings of annoyance over what they think is a first offence."
+          body: "You run that calculation several times a week, about the noise, the late reply or the unequal bill. Usually you let it go, and occasionally you speak. Since peace and fairness weigh about the same with you, the deliberating can take up more of your day than the nuisance did."
         action:
           title: "Speak on the second time"
           body: "Let a small irritation pass once. If it happens again, and the person is safe to be frank with, mention it then, while you can still do so lightly. Having a rule also saves you from holding the debate afresh each time."
           goal: { title: "Mention a niggle while it’s small", category: social, perWeek: 1 }
       - id: high
         from: 0.6
-        label: "Puts harmony first"
+        label: "Treasures harmony"
         meaning: "Sparing other people upset ranks above most of your other values."
         motifs: [swans, jetty]
         insight:
@@ -605,16 +605,16 @@ scales:
     bands:
       - id: low
         from: -6
-        label: "Sees no virtue in shrinking"
+        label: "Happy to stand out"
         meaning: "Being self-effacing ranks below most of your other values."
         motifs: [balloon, wildflowers]
         insight:
           title: "If you don’t ask, you don’t get"
           body: "Playing yourself down strikes you as a bit pointless, or even false. You can want more and say so. In families or cultures where modesty is good manners, that may be heard more loudly than you meant it, and quieter people’s work may get lost beside yours."
         action:
-          title: "Blow someone else’s trumpet"
-          body: "You are comfortable claiming credit, so claim some for a person who never will. Tell somebody who matters exactly what that person did. Check first whether they would like it said in public or passed on privately."
-          goal: { title: "Speak up for a modest person’s work", category: social, perWeek: 1 }
+          title: "Be a beginner somewhere"
+          body: "Spend half an hour where you are the least accomplished person present, perhaps in the back row of a class or washing up at someone else’s event. Mention none of your credentials. Having nothing to live up to can be an unexpected rest."
+          goal: { title: "Take a back-row part in something", category: growth, perWeek: 1 }
       - id: middle
         from: -0.6
         label: "Modesty in fair measure"
@@ -624,9 +624,9 @@ scales:
           title: "The announcement you redraft"
           body: "You have good news, and you type it, delete it and add a joke at your own expense. Part of you wants it known while another part dislikes people who go on about themselves. Applications and appraisals bring the two into open conflict."
         action:
-          title: "Share the gladness"
-          body: "When something goes well, tell one person in this form: what happened, how pleased you are and who helped. Leave out both the ranking and the apology. Delight with thanks attached is very rarely taken for boasting."
-          goal: { title: "Share good news simply", category: social, perWeek: 1 }
+          title: "Leave out the adjectives"
+          body: "When you have to give an account of yourself, state only what happened: ‘I ran the stall and we sold out by two.’ Cut ‘brilliant’, and cut ‘only’ and ‘just’ as well. Bare facts satisfy both the side of you that wants it known and the side that hates a boast."
+          goal: { title: "State something I did, in plain facts", category: career, perWeek: 1 }
       - id: high
         from: 0.6
         label: "Content to be one of many"
@@ -669,7 +669,7 @@ scales:
         action:
           title: "Ask before you move it"
           body: "When you need to rearrange with someone close, first check: ‘Is this one a catch-up, or is something going on?’ If it can move, offer the new date in the same message, so they can see that they haven’t been dropped."
-          goal: { title: "Check what a plan means to them", category: love, perWeek: 1 }
+          goal: { title: "Ask a friend before moving our plan", category: love, perWeek: 1 }
       - id: high
         from: 0.6
         label: "Lives to be counted on"
@@ -698,12 +698,12 @@ scales:
           title: "Side by side, each on your own feet"
           body: "You can be very fond of people without making their welfare your project. This may be a season for your own aims, or for a cause beyond your circle. Those near you probably enjoy not being fussed over, and may now and then wonder where they come on the list."
         action:
-          title: "Remember one date"
-          body: "When someone close mentions a thing that is coming up, like a scan or an interview, put it in your calendar there and then. Send a line on the day. It takes a minute, and tells them a great deal."
-          goal: { title: "Follow up on someone’s big day", category: love, perWeek: 1 }
+          title: "Bring them along"
+          body: "Invite someone dear to you into a thing that you were going to do anyway: the run, the workshop, the trip to the tip. It takes nothing from your own plans and involves no fussing. They get an hour of you at your most absorbed and content."
+          goal: { title: "Include a loved one in my own plans", category: love, perWeek: 1 }
       - id: middle
         from: -0.6
-        label: "Care shares the stage"
+        label: "Care among other priorities"
         meaning: "Caring for your people stands level with several other things that you value."
         motifs: [bridge, campfire]
         insight:
@@ -715,7 +715,7 @@ scales:
           goal: { title: "Give someone an undivided hour", category: love, perWeek: 1 }
       - id: high
         from: 0.6
-        label: "Loved ones come first"
+        label: "Devoted to loved ones"
         meaning: "The wellbeing of those close to you is among your highest priorities."
         motifs: [campfire, swans]
         insight:
@@ -755,7 +755,7 @@ scales:
         action:
           title: "Decide it once"
           body: "Turn one good intention into a default. Switch a single regular purchase, or add a tin for the food bank to your standing list. Then let yourself off the other deliberations for now, knowing that this one happens every week."
-          goal: { title: "Keep up one fair default", category: social, perWeek: 1 }
+          goal: { title: "Buy or give with fairness in mind", category: social, perWeek: 1 }
       - id: high
         from: 0.6
         label: "Stands for a fairer world"
@@ -786,7 +786,7 @@ scales:
         action:
           title: "Find the double win"
           body: "Look for one change that serves something you do rank highly and happens to be greener too. Using up leftovers saves money, and walking a short trip buys time to think. Do it for your reason, and let the rest be a bonus."
-          goal: { title: "Make one change that pays twice", category: growth, perWeek: 2 }
+          goal: { title: "Make a green choice that suits me too", category: growth, perWeek: 2 }
       - id: middle
         from: -0.6
         label: "Green where you can be"
@@ -808,9 +808,9 @@ scales:
           title: "A felled tree can spoil your week"
           body: "Rivers, hedges and creatures count for you in their own right, and you accept real inconvenience on their behalf. You may feel a grief about what is being lost that others don’t seem to share. It’s possible to spend more time worrying about nature than being in it."
         action:
-          title: "Tend one patch"
-          body: "Adopt a piece of ground small enough to know well, whether a window box, a verge or a stretch of stream. Visit weekly, do one helpful thing and stay to see what is living there. Let it look after you a little in return."
-          goal: { title: "Visit and tend my patch of nature", category: body, perWeek: 1 }
+          title: "Go out off duty"
+          body: "Spend an hour somewhere green with no litter bag and no survey of what is wrong. Find one thing that is thriving, even a weed in a wall, and stay with it a while. This is what you are working for, and it can look after you a little in return."
+          goal: { title: "Enjoy nature with nothing to fix", category: body, perWeek: 1 }
 
   - key: tolerance
     name: "Accepting differences"
@@ -872,7 +872,7 @@ items:
   - { scale: harmony, text: "Getting through the day without treading on anybody’s toes." }
   - { scale: wealth, text: "Having far more money than I need to get by." }
   - { scale: dependability, text: "Being the person my friends or family can ring at three in the morning." }
-  - { scale: societal-security, text: "Living in a country where life is orderly and stable." }
+  - { scale: societal-security, text: "Public services carrying on reliably from one year to the next." }
   - { scale: tolerance, text: "Seeing how the world looks to people very unlike me." }
   - { scale: humility, text: "Doing my bit without drawing attention to myself." }
 
@@ -885,10 +885,10 @@ items:
   - { scale: reputation, text: "Keeping my dignity in front of other people." }
   - { scale: tolerance, text: "Letting people live in ways that I would never choose myself." }
   - { scale: personal-security, text: "Keeping well clear of risks to my health and safety." }
-  - { scale: achievement, text: "Having accomplishments that other people rate highly." }
+  - { scale: achievement, text: "Having a prize or a title to show for my efforts." }
   - { scale: humility, text: "Remembering that I am no more important than anyone else." }
   - { scale: pleasure, text: "Treating myself to good food, comfort and other delights." }
-  - { scale: societal-security, text: "My society being well prepared for threats and emergencies." }
+  - { scale: societal-security, text: "Knowing that the place where I live is ready for an emergency." }
   - { scale: independent-action, text: "Choosing my own path, even against good advice." }
   - { scale: caring, text: "Giving my time when someone close to me is struggling." }
   - { scale: authority, text: "Holding a position where others follow my instructions." }
@@ -902,7 +902,7 @@ items:
   - { scale: societal-security, text: "Public life staying free of unrest and upheaval." }
   - { scale: nature, text: "Helping to keep rivers, woods and seas healthy." }
   - { scale: wealth, text: "Building up the kind of wealth that opens doors." }
-  - { scale: humility, text: "Being content with an ordinary share of things." }
+  - { scale: humility, text: "Going through life without expecting special treatment." }
   - { scale: stimulation, text: "Filling my life with adventures, even uncomfortable ones." }
   - { scale: tradition, text: "Living by teachings that have stood for generations." }
   - { scale: justice, text: "People everywhere being protected from poverty and abuse." }
@@ -912,6 +912,6 @@ items:
   - { scale: rules, text: "Sticking to a rule even when I disagree with it." }
   - { scale: tolerance, text: "Giving a patient hearing to views that I dislike." }
   - { scale: authority, text: "Having enough clout to make things go my way." }
-  - { scale: personal-security, text: "Having a fallback ready in case life goes wrong." }
+  - { scale: personal-security, text: "Having something put by for a bad year." }
   - { scale: independent-thought, text: "Understanding things for myself before I accept them." }
   - { scale: caring, text: "Helping my friends or family to be happy and do well." }
