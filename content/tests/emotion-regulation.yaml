@@ -27,7 +27,7 @@ evidence:
   sample: "None. Your scores are not compared with other people’s, and the bands are descriptions, not tested cut-offs."
   limits:
     - "No strategy is good or bad everywhere. Planning suits what can be changed, acceptance suits what cannot, and customs about showing feelings differ."
-    - "Each of the sixteen scales has only three questions, so the three broad scores are steadier."
+    - "Each of the sixteen scales has only three questions. The three broad scores rest on more, and are likely to be steadier."
     - "A painful period of life can raise the difficulty scores. They are no diagnosis."
     - "Some of this ground is also covered by Thinking traps and by Stress and coping."
   sources:
@@ -56,7 +56,7 @@ scales:
         action:
           title: "Start with your nearest skill"
           body: "Of the five ways of easing an upset, see which you scored highest on, and practise only that. Use it on small annoyances, like a queue or a lost glove, where there is little at stake and plenty of opportunity."
-          goal: { title: "Practise on one small annoyance", category: mind, perWeek: 4 }
+          goal: { title: "Ease myself through a small annoyance", category: mind, perWeek: 4 }
       - id: middle
         from: 2.7
         label: "Some trusted ways to settle"
@@ -68,7 +68,7 @@ scales:
         action:
           title: "Sort it before you soothe it"
           body: "Ask one question of the next thing that upsets you: can I change this? If so, work out a first step. If you cannot, turn to making room for the feeling or giving your mind a rest from it."
-          goal: { title: "Ask whether it can be changed", category: mind, perWeek: 3 }
+          goal: { title: "Ask if an upset is one I can fix", category: mind, perWeek: 3 }
       - id: high
         from: 3.7
         label: "Many ways to settle"
@@ -80,7 +80,7 @@ scales:
         action:
           title: "Let it land first"
           body: "Before you start making it better, give a disappointment two full minutes of being just that. Ask what it shows you care about. Skilled copers can tidy a feeling away before they have read its message."
-          goal: { title: "Give a feeling two minutes first", category: mind, perWeek: 2 }
+          goal: { title: "Feel a let-down before I fix it", category: mind, perWeek: 2 }
 
   - key: acceptance
     name: "Accepting what happened"
@@ -96,9 +96,9 @@ scales:
           title: "‘But it shouldn’t have’"
           body: "The flight is cancelled, and an hour later you are still explaining why it ought not to be. You are often quite right. Accepting can feel like agreeing that it was fine, when all it means is starting from where you are now."
         action:
-          title: "Begin a sentence with ‘given that’"
-          body: "State the unwelcome fact and carry straight on: ‘Given that the shop is shut, I will…’ Unclench your hands as you say it. Practise with little things, and expect to have to do it more than once for each."
-          goal: { title: "Say ‘given that’ and choose a next step", category: mind, perWeek: 3 }
+          title: "Lodge the objection, once"
+          body: "Give the protest its due. Say aloud, in full, how things ought to have gone and why you were right to expect it. Then ask what is still possible with the rest of today, and start on that. When the objection returns, remind it that it is on the record."
+          goal: { title: "Voice a protest once, then move on", category: mind, perWeek: 3 }
       - id: middle
         from: 2.6
         label: "Comes round to the facts"
@@ -120,9 +120,9 @@ scales:
           title: "The vase is broken, so where is the brush?"
           body: "You waste little on wishing that the last five minutes had gone differently. It makes you restful to be with when plans collapse. The thing to watch is accepting too much, since some situations that feel like weather are really arrangements, and could be changed."
         action:
-          title: "Check that it really is fixed"
-          body: "Think of something that you have been putting up with gracefully, such as a noise, a fee or an unfair rota. Make one attempt to alter it. If nothing gives, you can go back to accepting it with a clear conscience."
-          goal: { title: "Question one thing I put up with", category: growth, perWeek: 1 }
+          title: "Wait for the others to catch up"
+          body: "When a shared plan falls through, you may be on to the next one while a companion is still taking it in. Give them five minutes of grumbling before you say ‘Never mind.’ Listen, too, since their protest sometimes holds a remedy that you passed over."
+          goal: { title: "Let someone else be disappointed first", category: social, perWeek: 1 }
 
   - key: perspective
     name: "Stepping back"
@@ -138,9 +138,9 @@ scales:
           title: "A thumb can cover the moon"
           body: "Held close enough, one bad conversation blocks out your friends, your plans and everything that went well this year. You know they exist, but cannot feel them. Being told that others have it worse only adds guilt, and is not what perspective means."
         action:
-          title: "Go and find a long view"
-          body: "Take the upset somewhere you can see a long way, like a hill, a top-floor window or under the night sky. While you are there, name three parts of your life that this has not touched."
-          goal: { title: "Take a worry somewhere with a view", category: body, perWeek: 2 }
+          title: "Draw the rest of the page"
+          body: "Put the upset in a small circle in the middle of a sheet of paper. Around it, add whatever it has not touched: a friend, a skill, next month’s plan, the cat. You need not feel grateful for any of them. Just let your eye see how much page there is."
+          goal: { title: "List what an upset has not touched", category: mind, perWeek: 2 }
       - id: middle
         from: 2.6
         label: "Finds the long view later"
@@ -173,16 +173,16 @@ scales:
     bands:
       - id: low
         from: 1
-        label: "Keeps the first reading"
+        label: "Seldom reframes a setback"
         meaning: "The way an event first strikes you tends to be the way it stays."
         motifs: [heron, stepping-stones]
         insight:
-          title: "Suspicious of silver linings"
-          body: "A bad thing is a bad thing, and you have no wish to be told that it is a gift. There is honesty in that. Still, your first reading was made in a hurry by someone who was upset, and other versions may be every bit as true."
+          title: "The first draft gets published"
+          body: "Within a minute of bad news you know what it means, and a week later you are telling it in the same words. You are not one to talk yourself into things. Still, that account was written in a hurry by someone who was upset, and other versions may be every bit as true."
         action:
           title: "Ask what else is true"
           body: "Leave your view of the setback as it is, and add one more accurate sentence beside it. ‘I didn’t get the job, and I now know what they ask.’ If you do not believe the addition, find a smaller one."
-          goal: { title: "Add a second true sentence", category: mind, perWeek: 3 }
+          goal: { title: "Find what else is true of a setback", category: mind, perWeek: 3 }
       - id: middle
         from: 2.6
         label: "Reframes in hindsight"
@@ -222,9 +222,9 @@ scales:
           title: "It comes to the cinema with you"
           body: "Enjoying yourself while a problem is unsolved can seem impossible, or even irresponsible, so you stay on duty. But a mind that has had an hour off often returns with more to offer, and the problem can be relied on to wait."
         action:
-          title: "Choose something that needs your hands"
-          body: "Resting in a chair leaves too much room for thinking. Try twenty minutes of an activity that goes wrong if your attention wanders: a new recipe, a ball game, a tricky piece of music. Promise the worry that you will be back."
-          goal: { title: "Twenty absorbing minutes", category: mind, perWeek: 3 }
+          title: "Visit somebody else’s day"
+          body: "Ring or sit with a talkative person, and tell them that you would like to hear about anything except your problem. Their allotment or their office feud will do nicely. It is much easier to follow another voice out of your head than to find the way alone."
+          goal: { title: "Take a short break from an upset", category: mind, perWeek: 3 }
       - id: middle
         from: 2.3
         label: "Can be coaxed into a break"
@@ -312,7 +312,7 @@ scales:
           goal: { title: "Take one lesson from the week", category: growth, perWeek: 1 }
       - id: middle
         from: 2.3
-        label: "Stokes certain upsets"
+        label: "Some upsets linger"
         meaning: "Most bad feelings pass, while some get kept alive by the way you think about them."
         motifs: [campfire, reeds]
         insight:
@@ -323,7 +323,7 @@ scales:
           body: "Work out how you top up a bad feeling: rereading, checking someone’s profile, telling the story to a fourth person. Go without that one thing for a day, and see how long the feeling lasts by itself."
           goal: { title: "Skip one revisit of an upset", category: mind, perWeek: 3 }
       - id: high
-        from: 3.3
+        from: 3.5
         label: "Upsets echo for a long time"
         meaning: "Replaying, blaming or fearing the worst often makes your bad feelings last."
         motifs: [cabin, lantern]
@@ -391,9 +391,9 @@ scales:
           title: "You deal with the news you have"
           body: "A worrying letter means one worrying letter, and you wait for the next fact before reacting to it. In a real emergency that leaves you with a clear head. People probably look at your face to find out how bad things are."
         action:
-          title: "Do one dull precaution"
-          body: "Since fear will not prompt you, let the calendar do it. Spend ten minutes on something that worriers have already seen to: back up the photos, test the smoke alarm, book the check-up."
-          goal: { title: "Take one sensible precaution", category: growth, perWeek: 1 }
+          title: "Lend out your clear head"
+          body: "If someone you know is dreading a letter, a result or a phone call, offer to be there when they face it. Help them to sort what it actually says from what it might lead to. Your not being frightened may do more than any reassurance."
+          goal: { title: "Keep an anxious person company", category: social, perWeek: 1 }
       - id: middle
         from: 2.3
         label: "Glimpses the worst case"
@@ -408,12 +408,12 @@ scales:
           goal: { title: "Picture the most likely outcome", category: mind, perWeek: 2 }
       - id: high
         from: 3.6
-        label: "Upsets feel like ruin"
+        label: "Setbacks can feel final"
         meaning: "When something goes wrong, it often seems unbearable and beyond repair."
         motifs: [cabin, lighthouse]
         insight:
           title: "The film always stops at the worst frame"
-          body: "You see the moment when everything collapses, vividly, and your body responds as though it were here. What never gets shown is the following morning, when you would ring someone, have breakfast and begin to deal with it, as you have with every bad thing so far."
+          body: "You see the moment when everything collapses, vividly, and your body responds as though it were here. What never gets shown is the following morning, when you would ring someone, have breakfast and begin, a piece at a time, to deal with it."
         action:
           title: "Run the film on"
           body: "At a calm time of day, take one everyday fear past its usual ending. Who would you call first? What would you have done within a week, and within six months? Keep the answers where you can find them at night."
@@ -426,7 +426,7 @@ scales:
     bands:
       - id: low
         from: 1
-        label: "Stays on own side when upset"
+        label: "Slow to self-blame"
         meaning: "You can feel bad about something without deciding that you are to blame."
         motifs: [tree, campfire]
         insight:
@@ -435,10 +435,10 @@ scales:
         action:
           title: "Claim your tenth"
           body: "In something that went wrong mostly for other reasons, find the small part that was yours and mention it first. You can do so cheaply, and it often frees more anxious people to admit theirs."
-          goal: { title: "Be first to own a small part", category: social, perWeek: 1 }
+          goal: { title: "Be first to own my part in a mishap", category: social, perWeek: 1 }
       - id: middle
         from: 2.6
-        label: "Blames self in hindsight"
+        label: "Self-blame with hindsight"
         meaning: "You sometimes hold yourself responsible for what you could only have known later."
         motifs: [reeds, cairn]
         insight:
@@ -450,7 +450,7 @@ scales:
           goal: { title: "Judge a choice by what I knew then", category: mind, perWeek: 2 }
       - id: high
         from: 3.6
-        label: "Turns upsets against self"
+        label: "Quick to self-blame"
         meaning: "Whatever goes wrong, you tend to conclude that the fault is in you."
         motifs: [campfire, cabin]
         insight:
@@ -535,7 +535,7 @@ scales:
           body: "As the day starts, take stock of sleep, food, pain and pressure. If two or more are against you, lower the bar on purpose: postpone the delicate conversation and put a real break in the afternoon."
           goal: { title: "Check my reserves each morning", category: body, perWeek: 5 }
       - id: high
-        from: 3.2
+        from: 3.4
         label: "Feelings often take over"
         meaning: "Strong feelings are frequently confusing, overwhelming or hard to come back from."
         motifs: [cabin, stepping-stones]
@@ -603,9 +603,9 @@ scales:
           title: "‘I don’t know’ is the honest answer"
           body: "People ask what is wrong and think that you are holding out on them. Really it is all one grey lump. That makes it hard to help yourself, since loneliness, anger and tiredness each call for something different, and you cannot tell which has come."
         action:
-          title: "Make it multiple choice"
-          body: "An open question is too hard, so offer yourself five options: sad, angry, scared, ashamed or worn out. Try each in a sentence and notice which fits least badly. A rough guess is a perfectly good start."
-          goal: { title: "Choose the nearest word for a feeling", category: mind, perWeek: 5 }
+          title: "Ask what it wants to do"
+          body: "If the name will not come, try the urge. Do you want to hide, shout, run or be held? Hiding often goes with shame, shouting with anger, running with fear and being held with sadness. Treat the answer as a first guess, and see if it fits your day."
+          goal: { title: "Work out a feeling from its urge", category: mind, perWeek: 4 }
       - id: middle
         from: 2.9
         label: "Names the broad feeling"
@@ -654,11 +654,11 @@ scales:
         meaning: "You accept most emotions, and disapprove of yourself for certain ones."
         motifs: [reeds, bridge]
         insight:
-          title: "There is a guest list"
-          body: "Perhaps sadness may come in but anger may not, or worry is fine while neediness is shameful. The list was usually drawn up long ago, in a home or a playground. The barred feeling still turns up, only it has to come disguised as one of the others."
+          title: "Allowed, if the reason is good enough"
+          body: "Grief at a funeral gets your full permission. Feeling crushed because nobody saved you a seat does not, and nor does still minding a week later. You seem to hold a scale of how much each event is worth, and it is going over the allowance that embarrasses you."
         action:
           title: "Say why it makes sense"
-          body: "When your least favourite emotion appears, complete the line ‘No wonder I feel this, given…’ You are only granting that it has a cause. Whether to act on it remains entirely up to you."
+          body: "When a feeling seems too big for its occasion, complete the line ‘No wonder I feel this, given…’ You are only granting that it has a cause. Whether to act on it remains entirely up to you."
           goal: { title: "Tell myself why a feeling makes sense", category: mind, perWeek: 3 }
       - id: high
         from: 3.6
@@ -722,7 +722,7 @@ scales:
     bands:
       - id: low
         from: 1
-        label: "Pauses in the heat"
+        label: "Pauses before reacting"
         meaning: "Even when feelings run high, you seldom do things that you regret."
         motifs: [lighthouse, jetty]
         insight:
@@ -741,17 +741,17 @@ scales:
           title: "Composed at work, less so in the kitchen"
           body: "Your brakes are good, and they tend to fail in the same places: with family, behind the wheel, or late at night with a phone in your hand. Those are the spots where acting is easiest and the day’s restraint has already been spent."
         action:
-          title: "Put a step in the way"
-          body: "Add a little friction at your weak spot. Charge the phone in another room, remove the saved card, or draft heated messages in your notes first. A few seconds of inconvenience is often all that your better judgement needs."
-          goal: { title: "Add a delay where I tend to react", category: mind, perWeek: 3 }
+          title: "Rehearse the usual flashpoint"
+          body: "You can probably name the next occasion already: the school run, the Sunday phone call, the roadworks. Just beforehand, picture the provoking moment and one thing that you will do when it comes, such as lowering your voice or taking a sip of water. Then the choice is already made."
+          goal: { title: "Plan a calm response to a flashpoint", category: mind, perWeek: 3 }
       - id: high
-        from: 3.3
+        from: 3.6
         label: "Feelings act before you do"
         meaning: "Strong emotion often has you saying or doing things that you later wish undone."
         motifs: [jetty, reeds]
         insight:
-          title: "It is sent before you have decided"
-          body: "In the moment, doing something feels like the only way to survive the feeling, and for a few seconds it works. Then comes the clearing up. Urges do crest and fall by themselves, though you may seldom have had the chance to watch one do it."
+          title: "Ten seconds, then a day of clearing up"
+          body: "In the moment, doing something feels like the only way to survive the feeling. Soon afterwards you are yourself again, looking at the message or the receipt and wondering who thought that was a good idea. The regret shows that your judgement is sound. It just needs longer to arrive than the urge does."
         action:
           title: "Outlast it by ten minutes"
           body: "Set a timer, put down the phone and walk briskly away from the scene. Rate the urge at the start and at the end. If your urges involve hurting yourself or anyone else, contact a doctor or a crisis line now."
@@ -776,7 +776,7 @@ scales:
           goal: { title: "Try a new way of settling myself", category: mind, perWeek: 1 }
       - id: middle
         from: 2.3
-        label: "Forgets what helps"
+        label: "Can lose sight of what helps"
         meaning: "You have things that work, and lose sight of them when you feel worst."
         motifs: [cairn, lantern]
         insight:
@@ -791,9 +791,10 @@ scales:
         label: "Bad moods feel endless"
         meaning: "When you are upset, it often seems that nothing will help and it will never lift."
         motifs: [lantern, campfire]
+        support: distress
         insight:
           title: "From inside, it has no edges"
-          body: "While it lasts, you cannot remember feeling otherwise or imagine doing so again, and every suggestion sounds useless. That sense of for ever is one of the things the mood does. It has been wrong on each earlier occasion, however sure it sounded."
+          body: "While it lasts, you cannot remember feeling otherwise or imagine doing so again, and every suggestion sounds useless. That sense of for ever is one of the things the mood does. It is a poor guide to what will really help, however sure it sounds."
         action:
           title: "Aim for slightly less awful"
           body: "Look for one notch of relief: a blanket, some food, daylight, a message saying ‘Bad day, can you talk?’ If the hopelessness lasts for days, see your doctor. Should it ever bring thoughts of ending your life, ring a crisis line straight away."
@@ -813,9 +814,9 @@ scales:
           title: "No career in poker"
           body: "You walk in and someone says, ‘What’s happened?’ Comfort reaches you quickly that way, and people tend to trust what they see. Now and then a passing reaction gets read as your final opinion, before you have had time to form one."
         action:
-          title: "Caption your expression"
-          body: "When you can tell that your face has spoken, add a few words so that nobody has to guess: ‘I’m just surprised, give me a minute.’ People nearby often assume that a look is about them."
-          goal: { title: "Put words to a visible reaction", category: social, perWeek: 2 }
+          title: "Get the news in private first"
+          body: "When you are expecting something that may sting, such as feedback or a decision, ask to have it in writing or open it alone. Your face can then do whatever it needs to, and you get to choose which of your reactions to bring to the conversation."
+          goal: { title: "Take in hard news in private first", category: mind, perWeek: 1 }
       - id: middle
         from: 2.6
         label: "Chooses who sees an upset"
@@ -860,14 +861,14 @@ items:
   - { scale: helplessness, text: "Every idea for cheering myself up seems pointless." }
   - { scale: perspective, text: "I remind myself of the parts of my life that are still fine." }
   - { scale: goals, text: "I lose the thread of whatever I am reading or listening to." }
-  - { scale: acceptance, text: "I keep protesting inwardly at things that are already settled.", reverse: true }
+  - { scale: acceptance, text: "I get stuck on the thought that it should never have happened.", reverse: true }
   - { scale: awareness, text: "Other people spot that I am upset before I do.", reverse: true }
   - { scale: self-blame, text: "I end up cross with myself, whoever caused it." }
   - { scale: planning, text: "I sort out which parts of the problem I can change." }
   - { scale: suppression, text: "I keep my voice bright, whatever is going on inside." }
   - { scale: catastrophising, text: "It seems like a blow that my life will never recover from." }
   - { scale: reappraisal, text: "I look for a door that the setback might have opened." }
-  - { scale: impulse, text: "I can feel an urge to lash out or storm off and let it pass.", reverse: true }
+  - { scale: impulse, text: "I take a moment to think before I respond.", reverse: true }
   - { scale: rumination, text: "I lie awake composing what I should have said." }
   - { scale: clarity, text: "It is all one blur, and I only know that I feel bad.", reverse: true }
   - { scale: other-blame, text: "I look around for someone to be angry with." }
@@ -878,7 +879,7 @@ items:
   - { scale: catastrophising, text: "The worst possible outcome starts to feel like the likely one." }
   - { scale: clarity, text: "I can trace my mood back to what set it off." }
   - { scale: suppression, text: "Anyone in the room can read it on me.", reverse: true }
-  - { scale: acceptance, text: "I make my peace with the parts that are out of my hands." }
+  - { scale: acceptance, text: "I let go of how I had wanted things to go." }
   - { scale: other-blame, text: "I dwell on how much easier life would be if others behaved properly." }
   - { scale: goals, text: "I can carry on with the job in front of me.", reverse: true }
   - { scale: reappraisal, text: "I find a kinder explanation than the one I first thought of." }
