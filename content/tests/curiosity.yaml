@@ -65,8 +65,8 @@ scales:
         meaning: "Questions often cross your mind, and you follow up a few of them."
         motifs: [birds, stepping-stones]
         insight:
-          title: "‘I must look that up’"
-          body: "You have thought so about the bricked-up door on your street every week for years. Your questions tend to arrive while your hands are full, and by the time you sit down they have gone. The ones that get answered are mostly those that somebody else was there to hear."
+          title: "The bricked-up door on your street"
+          body: "You have wondered about it every week for years. Your questions tend to arrive while your hands are full, and by the time you sit down they have gone. The ones that get answered are mostly those that somebody else was there to hear."
         action:
           title: "Save the question for later"
           body: "When something puzzles you on the move, take a photograph of it or send yourself three words. In the next queue or waiting room, open one and get to the bottom of it. Your own neighbourhood is a good place to start."
@@ -99,9 +99,9 @@ scales:
           title: "‘And what did she say about the divorce?’"
           body: "You were with her for three hours and it did not come up. You assume that people will tell you what they want you to know, and anyone tired of being asked about things finds you restful. A few are waiting for a question, and take its absence as a lack of interest."
         action:
-          title: "Carry one fact to the next meeting"
-          body: "When someone mentions a thing that is coming up, such as a driving test or a visit from their father, set yourself a reminder for the day after. Ask how it went. They raised it, so there is no prying involved."
-          goal: { title: "Ask someone how their event went", category: social, perWeek: 1 }
+          title: "Ask about the thing they do"
+          body: "If questions about someone’s private life feel like prying, ask about their work or hobby instead: which part is harder than it looks? You may well find the answer interesting in itself, and they will feel noticed without anyone having to bare their soul."
+          goal: { title: "Ask someone about their craft", category: social, perWeek: 1 }
       - id: middle
         from: 2.75
         label: "Intrigued by certain people"
@@ -452,7 +452,7 @@ scales:
         meaning: "You will reconsider when a good case reaches you, though you seldom go in search of one."
         motifs: [bridge, swans]
         insight:
-          title: "It depends who is saying it"
+          title: "A good point from an annoying person"
           body: "From a friend you respect, an awkward point gets a real hearing. The identical point from somebody smug only shows how wrong they are. As the other side’s loudest speakers are rarely its best, there may be views that you have only ever met in their most irritating form."
         action:
           title: "Find an opponent you could like"
