@@ -5,8 +5,16 @@ import type { ExpoConfig } from 'expo/config';
 import { PALETTES } from './constants/palette';
 import { FIREBASE_FILES, hasFirebaseFiles } from './firebaseFiles';
 
+const { env } = process;
 const APP_ID = process.env.APP_ID ?? 'app.tarn.mobile';
 const { light, dark } = PALETTES;
+
+// Both stores reject an app that sells subscriptions without these links.
+for (const name of ['EXPO_PUBLIC_TERMS_URL', 'EXPO_PUBLIC_PRIVACY_URL']) {
+  if (env.EXPO_PUBLIC_PREMIUM_PRODUCT_IDS && !env[name]?.startsWith('https://')) {
+    throw new Error(`${name} must be an https:// URL when EXPO_PUBLIC_PREMIUM_PRODUCT_IDS is set`);
+  }
+}
 
 const config: ExpoConfig = {
   name: 'Tarn',
@@ -37,6 +45,7 @@ const config: ExpoConfig = {
     'expo-router',
     'expo-apple-authentication',
     'expo-font',
+    'expo-iap',
     'expo-image',
     'expo-localization',
     [

@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
 
+import type { AreaId } from '@/core/areas';
+
 /** A screen opened by a deep link has no history, so it falls back to Home. */
 export function goBack(): void {
   if (router.canGoBack()) router.back();
@@ -21,8 +23,14 @@ export function getSignInPath(nextPath: string): string {
   return `${getAccountPath(nextPath)}&mode=sign-in`;
 }
 
+export function getGuidePath(areaId: AreaId): string {
+  return `/guide?area=${areaId}`;
+}
+
 export type LockedFeature =
-  { feature: 'test'; testId: string } | { feature: 'shorts'; resultId: string } | { feature: 'notes' };
+  | { feature: 'test'; testId: string }
+  | { feature: 'shorts'; resultId: string }
+  | { feature: 'notes'; areaId: AreaId };
 
 /** Paywall, which names the locked feature and opens it on success. */
 export function getPaywallPath(locked: LockedFeature): string {

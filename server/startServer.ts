@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer, type Server } from 'node:http';
+import { createServer, type RequestListener, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
 import type { Database } from 'better-sqlite3';
@@ -39,9 +39,12 @@ async function closeServer(server: Server): Promise<void> {
 }
 
 /** Listens until SIGINT or SIGTERM, then finishes the requests in progress, closes the database and exits. */
-export async function startServer(dependencies: AppDependencies): Promise<void> {
+export async function startServer(
+  dependencies: AppDependencies,
+  listener: RequestListener = createApp(dependencies),
+): Promise<void> {
   const { database, settings, logger } = dependencies;
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, createApp(dependencies));
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, listener);
   await once(server.listen(settings.PORT, settings.HOST), 'listening');
 
   async function handleSignal(): Promise<void> {

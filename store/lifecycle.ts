@@ -12,11 +12,12 @@ import { ensureFormatVersion } from '@/lib/storage/formatVersion';
 import { USER_KEY } from '@/lib/storage/storageKeys';
 import { reportUnexpectedError } from '@/store/api';
 import { abandonStaleAttempts, restoreMissingResults } from '@/store/attempts';
+import { refreshExpiringEntitlement } from '@/store/billing';
 import { loadCatalogue, refreshContent } from '@/store/content';
 import { requestMissingPaintings } from '@/store/paintings';
 import { startReminders } from '@/store/reminders';
 import { endSession, refreshUser, restoreSession } from '@/store/session';
-import { startClock, stopClock } from '@/store/useClockStore';
+import { startClock, stopClock, useClockStore } from '@/store/useClockStore';
 import { loadPreferences, usePreferenceStore } from '@/store/usePreferenceStore';
 import { getRepository } from '@/store/useRecordStore';
 import { selectIsSessionExpired, useSessionStore, type SessionState } from '@/store/useSessionStore';
@@ -38,6 +39,7 @@ export async function loadDeviceState(): Promise<void> {
 }
 
 async function refreshFromServer(): Promise<void> {
+  getServices().billing.syncPurchases?.().catch(reportUnexpectedError);
   const hasLiveSession = useSessionStore.getState().token !== undefined;
   if (hasLiveSession) await Promise.all([syncNow(), refreshUser().catch(reportUnexpectedError)]);
   await restoreMissingResults().catch(reportUnexpectedError);
@@ -89,6 +91,7 @@ export function startBackgroundWork(): () => void {
   startClock();
   const launchTimer = setTimeout(refreshFromServer, LAUNCH_REFRESH_DELAY_MS);
   const stopReminders = startReminders();
+  const unsubscribeClock = useClockStore.subscribe(({ nowMs }) => refreshExpiringEntitlement(nowMs));
   const unsubscribeSession = useSessionStore.subscribe(handleSessionChange);
   const unsubscribePreferences = usePreferenceStore.subscribe(applyPreferences);
   const unsubscribeStorage = observeExternalChanges((key) =>
@@ -101,6 +104,7 @@ export function startBackgroundWork(): () => void {
     stopClock();
     clearTimeout(launchTimer);
     stopReminders();
+    unsubscribeClock();
     unsubscribeSession();
     unsubscribePreferences();
     unsubscribeStorage();

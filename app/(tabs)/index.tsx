@@ -2,6 +2,7 @@ import { Redirect, router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { GuideEntry } from '@/components/guide/GuideEntry';
 import { AreaGrid } from '@/components/home/AreaGrid';
 import { HomeHeader } from '@/components/home/HomeHeader';
 import { LatestResultCard } from '@/components/home/LatestResultCard';
@@ -45,6 +46,7 @@ export default function HomeScreen(): ReactElement {
         <AreaGrid areas={getAreaProgress(tests, results)} />
         <TodaySection />
         <RetakeCard />
+        <GuideEntry />
         {latestResult && suggestedTest && (
           <>
             <SectionTitle

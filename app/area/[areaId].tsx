@@ -7,6 +7,7 @@ import { AreaResults } from '@/components/area/AreaResults';
 import { EmptyAreaCard } from '@/components/area/EmptyAreaCard';
 import { NextAreaTest } from '@/components/area/NextAreaTest';
 import { ShortGroup } from '@/components/area/ShortGroup';
+import { GuideEntry } from '@/components/guide/GuideEntry';
 import { Screen, ScreenBody } from '@/components/kit/Screen';
 import { SectionTitle } from '@/components/kit/SectionTitle';
 import { TopBar } from '@/components/kit/TopBar';
@@ -41,6 +42,7 @@ export default function AreaReviewScreen(): ReactElement {
             {[...getCompletedTestIds(results)].map((testId) => (
               <ShortGroup key={testId} results={results.filter((result) => result.testId === testId)} />
             ))}
+            <GuideEntry areaId={progress.areaId} />
           </>
         )}
         <NextAreaTest tests={tests} results={results} />

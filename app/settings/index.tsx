@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen, ScreenBody } from '@/components/kit/Screen';
 import { TopBar } from '@/components/kit/TopBar';
+import { PremiumSettings } from '@/components/paywall/PremiumSettings';
 import { ReminderSettings } from '@/components/plan/ReminderSettings';
 import { AccountSettings, GuestSettings } from '@/components/settings/AccountSettings';
 import { AccountSummary } from '@/components/settings/AccountSummary';
@@ -33,6 +34,7 @@ export default function SettingsScreen(): ReactElement {
             onPress={() => router.navigate('/support')}
           />
         </SettingsSection>
+        <PremiumSettings />
         <ReminderSettings />
         <AppearanceSettings />
         <DataSettings />

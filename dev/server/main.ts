@@ -1,6 +1,10 @@
+import express from 'express';
+
 import { loadContent } from '@/content/build/loadContent';
 import { seedLogins } from '@/dev/server/seedLogins';
 import { createStandIns } from '@/dev/server/standIns';
+import { createStoreAccountRouter } from '@/dev/server/storeAccount';
+import { createApp } from '@/server/createApp';
 import { getDatabasePath, openDatabase } from '@/server/database/openDatabase';
 import { exitWithError } from '@/server/exitWithError';
 import { createLogger } from '@/server/logger';
@@ -18,7 +22,8 @@ async function main(): Promise<void> {
   const database = openDatabase(getDatabasePath(settings.DATA_DIR));
   publishAtStart(database, loadContent(), logger);
   await seedLogins(database);
-  await startServer({ database, settings, services: createStandIns(settings), logger });
+  const dependencies = { database, settings, services: createStandIns(settings), logger };
+  await startServer(dependencies, express().use(createStoreAccountRouter(settings), createApp(dependencies)));
 }
 
 main().catch(exitWithError);

@@ -1,1 +1,57 @@
-export const guide = {} as const;
+export const guide = {
+  title: 'AI Guide',
+  entry: {
+    general: 'A personal growth note from your results',
+    area: 'A personal growth note from these results',
+  },
+  areaLabel: 'Area',
+  introduction: {
+    title: 'A note just for you',
+    message: 'The Guide reflects on your latest results in this area, and suggests one small step.',
+  },
+  noResults: {
+    title: 'Take a test first',
+    message: 'A note is written from your results, and you don’t have one in {{area}} yet.',
+  },
+  request: {
+    title: 'What will be sent',
+    bandLabels: 'Result labels',
+    typeCode: 'Type',
+    footnote: 'That’s all. The Guide never sees your answers, scores, name or e-mail.',
+  },
+  generate: 'Generate',
+  regenerate: 'Regenerate',
+  save: 'Save',
+  pending: {
+    title: 'Writing your note…',
+    message: 'This can take a minute. Look around Tarn if you like, and it will be waiting here.',
+  },
+  ready: 'Your Guide note is ready',
+  read: 'Read it',
+  allowance_one: 'One note a day is free.',
+  allowance_other: '{{count}} notes a day are free.',
+  guestAllowance: 'You’ll need a free account first.',
+  limitReached: 'You’ve had your free note for today.',
+  note: {
+    aiGenerated: 'Written by AI',
+    composed: 'From your results',
+    saved: 'Saved',
+    unsaved: 'This note stays here until you regenerate.',
+    aiDisclaimer: 'AI can get things wrong. This is for reflection, and isn’t a diagnosis or medical advice.',
+    disclaimer: 'This is for reflection, and isn’t a diagnosis or medical advice.',
+    savedMessage: 'Note saved',
+  },
+  deletion: {
+    label: 'Delete note',
+    title: 'Delete this note?',
+    message: 'It will be removed from all your phones. This can’t be undone.',
+    confirm: 'Delete',
+    done: 'Note deleted',
+  },
+  savedNotes: {
+    title: 'Saved notes',
+    emptyTitle: 'No saved notes yet',
+    emptyMessage: 'Save a note that speaks to you, and you can read it here any time, even offline.',
+    openGuide: 'Open the AI Guide',
+  },
+} as const;
