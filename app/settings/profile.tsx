@@ -1,14 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { FormFooter } from '@/components/account/FormParts';
 import { useAccountRequest } from '@/components/account/useAccountRequest';
+import { IconDisc } from '@/components/kit/Icon';
 import { Screen, ScreenBody } from '@/components/kit/Screen';
 import { TextField } from '@/components/kit/TextField';
 import { TopBar } from '@/components/kit/TopBar';
+import { useDiscardGuard } from '@/components/kit/useDiscardGuard';
 import { SettingsRow } from '@/components/settings/SettingsRow';
 import { SettingsSection } from '@/components/settings/SettingsSection';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
@@ -18,9 +20,7 @@ import { profileSchema } from '@/core/schemas/account';
 import type { User } from '@/core/schemas/records';
 import { formatDate } from '@/lib/formatting';
 import { goBack } from '@/lib/navigation';
-import { useHardwareBack } from '@/lib/useHardwareBack';
 import { saveProfile } from '@/store/account';
-import { requestConfirmation } from '@/store/useDialogStore';
 import { useSessionStore } from '@/store/useSessionStore';
 import { showSnackbar } from '@/store/useSnackbarStore';
 
@@ -35,32 +35,23 @@ function ProfileForm({ user }: { user: User }): ReactElement {
     resolver: zodResolver(profileSchema),
     defaultValues: { displayName: user.displayName ?? '' },
   });
+  const closeScreen = useDiscardGuard(isDirty, goBack);
 
   const submitForm = handleSubmit((profile) =>
     request.send(async () => {
       await saveProfile(profile);
       showSnackbar({ text: t('saved') });
-      goBack();
+      closeScreen();
     }),
   );
 
-  const confirmAndLeave = async (): Promise<void> => {
-    const isConfirmed = await requestConfirmation({
-      title: t('discardTitle'),
-      message: t('discardMessage'),
-      confirmLabel: t('discard'),
-      cancelLabel: t('keepEditing'),
-    });
-    if (isConfirmed) goBack();
-  };
-  const guardedExit = isDirty ? confirmAndLeave : undefined;
-  useHardwareBack(guardedExit);
-
   return (
     <Screen>
-      <Stack.Screen options={{ gestureEnabled: !isDirty }} />
-      <TopBar title={t('title')} onExit={guardedExit} />
+      <TopBar title={t('title')} />
       <ScreenBody>
+        <View className="items-center">
+          <IconDisc name="person" accent="action" size={88} />
+        </View>
         <SessionExpiredNotice returnPath="/settings/profile" />
         <TextField
           control={control}
@@ -90,5 +81,5 @@ function ProfileForm({ user }: { user: User }): ReactElement {
 
 export default function ProfileScreen(): ReactElement {
   const user = useSessionStore((state) => state.user);
-  return user ? <ProfileForm user={user} /> : <NotFoundScreen />;
+  return user ? <ProfileForm key={user.id} user={user} /> : <NotFoundScreen />;
 }

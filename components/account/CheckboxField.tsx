@@ -26,25 +26,33 @@ export function CheckboxField<Values extends FieldValues, Output>({
   const uncheckedTone = fieldState.invalid ? 'danger' : 'quiet';
 
   return (
-    <Touchable
-      role="checkbox"
-      aria-checked={isChecked}
-      className="min-h-touch flex-row gap-3 py-2.5"
-      onPress={() => onChange(!isChecked)}
-    >
-      <Icon
-        name={isChecked ? 'checkbox' : 'square-outline'}
-        size={24}
-        tone={isChecked ? 'action' : uncheckedTone}
-      />
-      <View className="flex-1 pt-0.5">
-        <AppText variant="detail">{label}</AppText>
-        {fieldState.invalid && (
-          <AppText variant="detail" tone="danger">
-            {invalidMessage}
-          </AppText>
-        )}
-      </View>
-    </Touchable>
+    <View>
+      <Touchable
+        role="checkbox"
+        aria-checked={isChecked}
+        className="min-h-touch flex-row gap-3 py-2.5"
+        onPress={() => onChange(!isChecked)}
+      >
+        <Icon
+          name={isChecked ? 'checkbox' : 'square-outline'}
+          size={24}
+          tone={isChecked ? 'action' : uncheckedTone}
+        />
+        <AppText variant="detail" className="flex-1 pt-0.5">
+          {label}
+        </AppText>
+      </Touchable>
+      {fieldState.invalid && (
+        <AppText
+          role="alert"
+          aria-live="assertive"
+          variant="detail"
+          tone="danger"
+          className="pointer-events-none -mt-2 ml-9"
+        >
+          {invalidMessage}
+        </AppText>
+      )}
+    </View>
   );
 }

@@ -38,13 +38,6 @@ export function PlatformSignIn({ request, hasConsent }: PlatformSignInProps): Re
 
   return (
     <View className="gap-2">
-      <View className="mb-1 flex-row items-center gap-3">
-        <View className="h-px flex-1 bg-line" />
-        <AppText variant="detail" tone="quiet">
-          {t('platform.divider')}
-        </AppText>
-        <View className="h-px flex-1 bg-line" />
-      </View>
       {signInProviders.map((provider) => (
         <ProviderButton
           key={provider.name}
@@ -52,6 +45,13 @@ export function PlatformSignIn({ request, hasConsent }: PlatformSignInProps): Re
           onPress={() => startSignIn(provider)}
         />
       ))}
+      <View className="-mb-2 mt-1 flex-row items-center gap-3">
+        <View className="h-px flex-1 bg-line" />
+        <AppText variant="detail" tone="quiet">
+          {t('platform.divider')}
+        </AppText>
+        <View className="h-px flex-1 bg-line" />
+      </View>
     </View>
   );
 }

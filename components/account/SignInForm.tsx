@@ -39,17 +39,17 @@ export function SignInForm({ email, onEmailChange, onStepChange }: AccountFormPr
           }}
         />
         <GuestRecordsNotice />
+        <PlatformSignIn request={request} hasConsent={false} />
         <EmailField
           control={control}
           name="email"
           onEmailChange={onEmailChange}
           onSubmitEditing={() => setFocus('password')}
         />
-        <View className="-mb-2">
+        <View>
           <PasswordField control={control} name="password" onSubmitEditing={() => submitForm()} />
           <TextLink label={t('signIn.forgotPassword')} onPress={() => onStepChange('reset-request')} />
         </View>
-        <PlatformSignIn request={request} hasConsent={false} />
       </ScreenBody>
       <FormFooter
         submitLabel={t('signIn.submit')}

@@ -1,8 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import * as z from 'zod';
 
 import type { AccountFormProps } from '@/components/account/accountSteps';
@@ -36,10 +37,20 @@ export function SignUpForm({
     defaultValues: { email, password: '', isOldEnough: false, acceptsStorage: false },
   });
   const hasConsent = useWatch({ control, name: ['isOldEnough', 'acceptsStorage'] }).every(Boolean);
+  const scrollRef = useRef<ScrollView>(null);
+
+  const submitForm = (): Promise<unknown> =>
+    handleSubmit(
+      (registration) => request.send(() => signUp(registration)),
+      (errors) => {
+        // react-hook-form focuses an invalid text field, but the checkboxes have to be scrolled into view.
+        if (!errors.email && !errors.password) scrollRef.current?.scrollToEnd({ animated: false });
+      },
+    )();
 
   return (
     <>
-      <ScreenBody>
+      <ScreenBody ref={scrollRef}>
         <FormHeading
           title={t('signUp.title')}
           subtitle={t(`reasons.${reason}`)}
@@ -50,13 +61,14 @@ export function SignUpForm({
           }}
         />
         <GuestRecordsNotice />
+        <PlatformSignIn request={request} hasConsent={hasConsent} />
         <EmailField
           control={control}
           name="email"
           onEmailChange={onEmailChange}
           onSubmitEditing={() => setFocus('password')}
         />
-        <NewPasswordField control={control} name="password" />
+        <NewPasswordField control={control} name="password" onSubmitEditing={() => submitForm()} />
         <Card isPadded={false} className="px-4 py-1">
           <CheckboxField
             control={control}
@@ -72,15 +84,12 @@ export function SignUpForm({
           />
           <TextLink label={t('consent.details')} onPress={() => router.navigate('/settings/privacy')} />
         </Card>
-        <PlatformSignIn request={request} hasConsent={hasConsent} />
       </ScreenBody>
       <FormFooter
         submitLabel={t('signUp.submit')}
         isPending={request.isPending}
-        errorMessage={
-          request.errorMessage ?? (formState.isSubmitted && !hasConsent ? t('consent.missing') : undefined)
-        }
-        onSubmit={handleSubmit((registration) => request.send(() => signUp(registration)))}
+        errorMessage={request.errorMessage}
+        onSubmit={submitForm}
       />
     </>
   );

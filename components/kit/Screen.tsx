@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -23,9 +23,10 @@ export function Screen({ children, edges = ['top', 'bottom'] }: ScreenProps): Re
   );
 }
 
-export function ScreenBody({ children }: { children: ReactNode }): ReactElement {
+export function ScreenBody({ children, ref }: { children: ReactNode; ref?: Ref<ScrollView> }): ReactElement {
   return (
     <ScrollView
+      ref={ref}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerClassName="grow gap-3.5 px-4 pb-6 pt-1"

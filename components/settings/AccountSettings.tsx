@@ -4,9 +4,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  confirmAndDeleteAccount,
   confirmAndEraseDevice,
   confirmAndSignOut,
+  confirmRemoval,
+  deleteAccountOrShowFailure,
 } from '@/components/settings/accountActions';
 import { LinkRow } from '@/components/settings/SettingsRow';
 import { SettingsSection } from '@/components/settings/SettingsSection';
@@ -17,16 +18,25 @@ import { reportSaveFailure } from '@/store/useSnackbarStore';
 export function AccountSettings(): ReactElement {
   const { t } = useTranslation('settings');
   const isSessionExpired = useSessionStore(selectIsSessionExpired);
-  const signOut = useMutation({ mutationFn: confirmAndSignOut, onError: reportSaveFailure });
-  const deletion = useMutation({ mutationFn: confirmAndDeleteAccount });
+  const lastSync = useMutation({ mutationFn: syncWithTimeout });
+  const deletion = useMutation({ mutationFn: deleteAccountOrShowFailure });
+
+  // A callback passed to `mutate` is skipped if the person has left Settings by then.
+  const startSignOut = (): void =>
+    lastSync.mutate(undefined, { onSuccess: () => confirmAndSignOut().catch(reportSaveFailure) });
+
+  const startDeletion = async (): Promise<void> => {
+    if (isSessionExpired) router.navigate(getSignInPath('/settings'));
+    else if (await confirmRemoval('deletion')) deletion.mutate();
+  };
 
   return (
     <SettingsSection title={t('accountTitle')}>
       <LinkRow
         icon="log-out"
         title={t('signOut.label')}
-        isLoading={signOut.isPending}
-        onPress={signOut.mutate}
+        isLoading={lastSync.isPending}
+        onPress={startSignOut}
       />
       <LinkRow
         icon="trash"
@@ -34,7 +44,7 @@ export function AccountSettings(): ReactElement {
         title={t('deletion.label')}
         detail={isSessionExpired ? t('deletion.signInFirst') : undefined}
         isLoading={deletion.isPending}
-        onPress={isSessionExpired ? () => router.navigate(getSignInPath('/settings')) : deletion.mutate}
+        onPress={startDeletion}
       />
     </SettingsSection>
   );

@@ -6,7 +6,6 @@ import { requestConfirmation, type ConfirmationOptions } from '@/store/useDialog
 import { useRecordStore } from '@/store/useRecordStore';
 import { getCurrentTier } from '@/store/useSessionStore';
 import { showSnackbar } from '@/store/useSnackbarStore';
-import { syncWithTimeout } from '@/store/useSyncStore';
 
 const t = i18n.getFixedT(null, 'settings');
 
@@ -29,7 +28,7 @@ function getSignOutConfirmation(unsentCount: number): ConfirmationOptions {
   };
 }
 
-function confirmRemoval(removal: 'deletion' | 'erasure'): Promise<boolean> {
+export function confirmRemoval(removal: 'deletion' | 'erasure'): Promise<boolean> {
   return requestConfirmation({
     title: t(`${removal}.title`),
     message: t(`${removal}.message`),
@@ -39,13 +38,11 @@ function confirmRemoval(removal: 'deletion' | 'erasure'): Promise<boolean> {
 }
 
 export async function confirmAndSignOut(): Promise<void> {
-  await syncWithTimeout();
   const unsentCount = useRecordStore.getState().pendingEntries.length;
   if (await requestConfirmation(getSignOutConfirmation(unsentCount))) await signOut();
 }
 
-export async function confirmAndDeleteAccount(): Promise<void> {
-  if (!(await confirmRemoval('deletion'))) return;
+export async function deleteAccountOrShowFailure(): Promise<void> {
   try {
     await deleteAccount();
   } catch (error) {

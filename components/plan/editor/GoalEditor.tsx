@@ -5,9 +5,9 @@ import { PillButton } from '@/components/kit/PillButton';
 import { Screen, ScreenBody, ScreenFooter } from '@/components/kit/Screen';
 import { TextLink } from '@/components/kit/TextLink';
 import { TopBar } from '@/components/kit/TopBar';
+import { useDiscardGuard } from '@/components/kit/useDiscardGuard';
 import { CheckInHistory } from '@/components/plan/editor/CheckInHistory';
 import { GoalFormFields } from '@/components/plan/editor/GoalFormFields';
-import { useDiscardGuard } from '@/components/plan/editor/useDiscardGuard';
 import { useGoalForm } from '@/components/plan/editor/useGoalForm';
 import { GoalCard } from '@/components/plan/GoalCard';
 import { ReminderBanner } from '@/components/plan/ReminderBanner';
@@ -28,7 +28,7 @@ export function GoalEditor({ goal }: { goal?: Goal }): ReactElement {
   // Fixed at mount, so that a repeated Save cannot create two goals.
   const [newGoalId] = useState(createRecordId);
   const { control, formState, handleSubmit } = useGoalForm(goal);
-  const closeEditor = useDiscardGuard(formState.isDirty);
+  const closeEditor = useDiscardGuard(formState.isDirty, closeGoalScreen);
 
   const saveGoal = async (fields: GoalFields): Promise<void> => {
     try {

@@ -6,7 +6,7 @@ export const account = {
     switchLink: 'Sign in instead',
   },
   reasons: {
-    general: 'Keep your results safe, and pick up on any phone. It’s free.',
+    general: 'A free account keeps your results safe, and lets you pick up on any phone.',
     test: 'A free account opens this test, and keeps your answers safe.',
     plan: 'Your plan lives in a free account, so it follows you to any phone.',
     guide: 'The AI Guide needs a free account to write and keep your notes.',
@@ -58,13 +58,12 @@ export const account = {
       'Tarn may store my e-mail, answers, results, goals and notes, including those about my mental health',
     storageInvalid: 'An account needs your agreement',
     details: 'What is stored, and why',
-    missing: 'Please confirm your age and agree to what is stored.',
     dialogTitle: 'Before you continue',
     dialogMessage:
       'If you’re new, this creates an account. It stores your name, e-mail, answers, results, goals and notes, including those about your mental health. You can delete it at any time.',
     dialogConfirm: 'I’m {{age}}+ and I agree',
   },
-  platform: { divider: 'or', apple: 'Continue with Apple', google: 'Continue with Google' },
+  platform: { divider: 'or use your e-mail', apple: 'Continue with Apple', google: 'Continue with Google' },
   errors: {
     offline: 'You seem to be offline. Check your connection and try again.',
     wrongPassword: 'That e-mail and password don’t match. Try again, or reset your password.',

@@ -26,6 +26,12 @@ export const common = {
     positive: 'Positive',
   },
   areaFilter: { all: 'All', allAreas: 'All areas', label: 'Filter by area' },
+  discard: {
+    title: 'Leave without saving?',
+    message: 'Your changes haven’t been saved.',
+    confirm: 'Discard changes',
+    cancel: 'Keep editing',
+  },
   storage: {
     writeFailed: 'That couldn’t be saved. Free some space on this device and try again.',
     readFailedTitle: 'We couldn’t open your answers',

@@ -100,10 +100,6 @@ export const plan = {
     deleteTitle: 'Delete this goal?',
     deleteMessage: 'Its check-ins and reminders go too. To keep your check-ins, archive it instead.',
     deleteConfirm: 'Delete',
-    discardTitle: 'Leave without saving?',
-    discardMessage: 'Your changes to this goal haven’t been saved.',
-    discardConfirm: 'Discard changes',
-    discardCancel: 'Keep editing',
   },
   history: {
     title: 'Check-ins',

@@ -22,10 +22,6 @@ export const settings = {
     joined: 'Joined',
     save: 'Save',
     saved: 'Profile saved',
-    discardTitle: 'Leave without saving?',
-    discardMessage: 'The change to your name hasn’t been saved.',
-    discard: 'Leave',
-    keepEditing: 'Keep editing',
   },
   support: { title: 'Support lines', detail: 'Someone to talk to, right now' },
   data: {

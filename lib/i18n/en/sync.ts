@@ -8,7 +8,7 @@ export const sync = {
     },
     active: {
       title: 'Sync is on',
-      detail: 'Changes are saved to your account as you go.',
+      detail: 'Changes save to your account.',
       action: 'Sync now',
     },
     offline: {

@@ -3,21 +3,20 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { closeGoalScreen } from '@/store/planNavigation';
 import { requestConfirmation } from '@/store/useDialogStore';
 
 /** Asks before any navigation removes the screen while `isDirty`. Returns a function that closes it once, without asking. */
-export function useDiscardGuard(isDirty: boolean): () => void {
-  const { t } = useTranslation('plan');
+export function useDiscardGuard(isDirty: boolean, closeScreen: () => void): () => void {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const isClosing = useRef(false);
 
   const confirmDiscard = (): Promise<boolean> =>
     requestConfirmation({
-      title: t('editor.discardTitle'),
-      message: t('editor.discardMessage'),
-      confirmLabel: t('editor.discardConfirm'),
-      cancelLabel: t('editor.discardCancel'),
+      title: t('discard.title'),
+      message: t('discard.message'),
+      confirmLabel: t('discard.confirm'),
+      cancelLabel: t('discard.cancel'),
       isDestructive: true,
     });
 
@@ -28,6 +27,6 @@ export function useDiscardGuard(isDirty: boolean): () => void {
   return () => {
     if (isClosing.current) return;
     isClosing.current = true;
-    closeGoalScreen();
+    closeScreen();
   };
 }
