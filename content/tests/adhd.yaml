@@ -12,7 +12,7 @@ purpose: "How often drifting attention, restlessness and speaking on impulse sho
 audience: "Any adult."
 instructions: "Think about the last six months as a whole, at home and wherever you work or study. Everyone does these things sometimes, so answer for how often. This cannot tell you whether you have ADHD."
 recallPeriod: "last six months"
-prompt: "In the last six months…"
+prompt: "Thinking of the last six months…"
 answers:
   scale: likert5
   labels: ["Never", "Rarely", "Sometimes", "Often", "Almost always"]
@@ -29,6 +29,7 @@ evidence:
     - "This can neither diagnose ADHD nor rule it out. That takes a full assessment by a specialist."
     - "Anxiety, low mood, stress and poor sleep all raise these scores."
     - "It does not ask whether the signs began in childhood or how much they disrupt your life, and both matter in an assessment."
+    - "The total can understate trouble that lies in one part alone, such as drifting attention without restlessness."
     - "If you work hard to compensate, your answers may understate the effort involved."
   sources:
     - citation: "Kessler, Adler, Ames and others (2005). The World Health Organization adult ADHD self-report scale (ASRS): a short screening scale for use in the general population. Psychological Medicine, 35, 245–256."
@@ -105,7 +106,7 @@ scales:
           title: "Things fall through the joins"
           body: "Once you are into a task, you are often fine. The risky moment is the changeover: you pick up your phone to check a date, and surface ten minutes later without it. Much of what you forget probably goes missing between one thing and the next."
         action:
-          title: "Leave yourself a bookmark"
+          title: "Mark your place before you go"
           body: "Whenever you are pulled away from something, take five seconds to scribble the very next step, such as ‘add the March figures’. Put it where your eyes will land when you return. Coming back is much easier with a place to start."
           goal: { title: "Note my next step before switching", category: mind, perWeek: 4 }
       - id: high
@@ -115,10 +116,10 @@ scales:
         motifs: [stepping-stones, lantern]
         insight:
           title: "Caring doesn’t make it stick"
-          body: "You can care a great deal about a birthday or a bill and still have it vanish from your mind. Meanwhile something interesting holds you for hours. People may read that as a choice, but importance and interest pull on attention with very different strength."
+          body: "You can care a great deal about a birthday or a bill and still have it vanish from your mind. Meanwhile something interesting may hold you for hours. People can read that as a choice, when you know how hard you tried to remember."
         action:
           title: "Borrow some company"
-          body: "Take one task you have been circling and do it beside another person, in the room or on a call, while they get on with their own. Say what you are starting and set a timer you can see for fifteen minutes. Stopping then is allowed."
+          body: "Take one task you have been circling and do it beside another person, in the room or on a call, while they get on with their own. Say what you are starting and set a timer you can see for fifteen minutes. If lapses keep costing you, tell a doctor, whatever your total here."
           goal: { title: "Do a dull task in company", category: mind, perWeek: 2 }
   - key: restlessness
     name: "Restlessness"
@@ -201,7 +202,7 @@ scales:
         action:
           title: "Give the thought somewhere to wait"
           body: "In one conversation a day, keep a pen handy and catch your idea in a single word while the other person finishes. With no pen, cross two fingers as a marker. Waiting gets easier once you trust that the point is safe."
-          goal: { title: "Park a thought until they finish", category: social, perWeek: 4 }
+          goal: { title: "Park a thought until my turn to speak", category: social, perWeek: 4 }
 
 items:
   - { scale: inattention, text: "I reach the bottom of a page and realise I have taken none of it in." }
