@@ -62,7 +62,7 @@ scales:
           title: "When the colour drains a little"
           body: "Low mood often arrives as small subtractions: a cancelled plan, a message left for later, toast instead of dinner. Each saves effort and removes something that might have lifted you. If this lingers, see a doctor. If thoughts of death or self-harm come with it, reach for support today."
         action:
-          title: "Go before you feel like it"
+          title: "Ten minutes of an old pleasure"
           body: "Think of something you used to enjoy and shrink it to ten minutes: one song on the guitar, one lap of the park. Give it a time and do it whatever your mood says. The wish to do things often returns after the doing."
           goal: { title: "Ten minutes of something I used to like", category: mind, perWeek: 3 }
       - id: many
