@@ -46,7 +46,7 @@ scales:
         motifs: [tree, boat]
         insight:
           title: "A wince, and then lunch"
-          body: "You send the wrong file, groan, send the right one and carry on. The error remains a thing that happened, with no wider lesson about who you are. That leaves you freer than many to try things you might be bad at."
+          body: "You send the wrong file, groan, send the right one and carry on. The error remains a thing that happened, with no wider lesson about who you are. That leaves you free to try things you might be bad at."
         action:
           title: "Tell a story against yourself"
           body: "Mention one of your recent blunders, in your usual untroubled way, to someone who is hard on themselves. Skip the moral. Hearing a person they respect treat a mistake as ordinary can do more than any amount of reassurance."
@@ -91,7 +91,7 @@ scales:
         action:
           title: "Stick up for someone"
           body: "When a friend calls themselves an idiot or worse, gently decline to go along with it. Try ‘That’s not how I see you’, followed by one specific reason. You will be lending them a standard of fairness that you already live by."
-          goal: { title: "Answer a friend’s self-insult kindly", category: social, perWeek: 1 }
+          goal: { title: "Remind a friend of their good points", category: social, perWeek: 1 }
       - id: middle
         from: 2
         label: "Harsh on bad days"
@@ -124,7 +124,7 @@ scales:
     bands:
       - id: low
         from: 1
-        label: "Kind voice is hard to hear"
+        label: "Kind inner voice is faint"
         meaning: "You seldom find comforting words for yourself when you need them."
         motifs: [lantern, campfire]
         insight:
@@ -136,7 +136,7 @@ scales:
           goal: { title: "Imagine a kind person’s reply", category: mind, perWeek: 3 }
       - id: middle
         from: 2.5
-        label: "Kindness arrives late"
+        label: "Self-kindness arrives late"
         meaning: "You can reassure yourself, though not always when it hurts most."
         motifs: [stepping-stones, jetty]
         insight:
@@ -215,7 +215,7 @@ scales:
         action:
           title: "Release someone else"
           body: "Is anyone still tiptoeing around you over something you forgave long ago? People who punish themselves often need to hear that it is over. When someone apologises this week and you mean to let it go, tell them so in plain words."
-          goal: { title: "Tell someone we are all right", category: social, perWeek: 1 }
+          goal: { title: "Let someone off a small mistake", category: social, perWeek: 1 }
       - id: middle
         from: 2
         label: "Slow to let yourself off"
@@ -227,7 +227,7 @@ scales:
         action:
           title: "Repair it and close the case"
           body: "Ask what would really help: an apology, a correction, a replacement. Do that one thing as soon as you can. Then go ahead with whatever you had planned for the evening, even if a little guilt tags along at first."
-          goal: { title: "Make one repair, then move on", category: mind, perWeek: 1 }
+          goal: { title: "Put a mistake right, then move on", category: mind, perWeek: 1 }
       - id: high
         from: 3.25
         label: "Pays dearly for mistakes"
