@@ -49,7 +49,7 @@ scales:
           title: "Everything is harder on no sleep"
           body: "The short temper, the lost words and the sense that you are bad at life may all have the same plain cause. Poor sleep gets into every corner of a day. It is seldom a matter of willpower, and even long-standing sleep trouble often improves with the right help."
         action:
-          title: "Bring a fortnight to the doctor"
+          title: "Take a sleep diary to the doctor"
           body: "Each morning, make a rough note of when you went to bed, how long you think you slept and how you feel. Guesses are fine. After two weeks, show a doctor and ask what help there is. Go sooner if you are nodding off in the daytime."
           goal: { title: "Keep a one-line sleep diary", category: body, perWeek: 7 }
       - id: middle
@@ -71,7 +71,7 @@ scales:
         motifs: [swans, cabin]
         insight:
           title: "You hardly think about it"
-          body: "Ask a good sleeper for their secret and they will usually shrug. Not trying is a large part of it. Some of the patience and clear thinking that you regard as your character is probably being topped up each night while you are out of the room."
+          body: "Ask a good sleeper for their secret and they will usually shrug. Not trying is a large part of it. Some of the patience and clear thinking that you regard as your character is probably being topped up each night without your noticing."
         action:
           title: "After a bad night, change nothing"
           body: "Everyone gets the odd poor night. When yours comes, get up as usual, see some daylight and go to bed at the normal time. Lie-ins and anxious early nights can turn a blip into a pattern, while an ordinary day generally puts it right."
@@ -95,7 +95,7 @@ scales:
           goal: { title: "Get up at my anchor time", category: body, perWeek: 5 }
       - id: middle
         from: 2.6
-        label: "Regular with some drift"
+        label: "Sleep hours drift a little"
         meaning: "You have a usual pattern of sleep that slips on some days."
         motifs: [reeds, windmill]
         insight:
@@ -177,7 +177,7 @@ scales:
           goal: { title: "Take a short early-afternoon rest", category: body, perWeek: 3 }
       - id: middle
         from: 2.6
-        label: "Has a daily slump"
+        label: "Drowsy at times"
         meaning: "You are alert for much of the day, with spells of drowsiness."
         motifs: [reeds, boat]
         insight:
@@ -194,7 +194,7 @@ scales:
         motifs: [heron, waterfall]
         insight:
           title: "You can survive a slide show"
-          body: "Even a dim room and a droning voice leave you merely bored. Staying awake when nothing is helping is one of the better everyday signs that you are getting the sleep you need. It is worth more than whatever score a gadget gave your night."
+          body: "Even a dim room and a droning voice leave you merely bored. Staying awake when nothing is helping is one of the better everyday signs that you are getting the sleep you need. Bear that in mind if a gadget ever gives your night a poor mark."
         action:
           title: "Catch the evening’s first yawn"
           body: "People with plenty of daytime energy can sail right past their own bedtime signals. Lower the lights for the last hour and watch for heavy eyes or a reread paragraph. Take that as your cue, before a second wind arrives."
@@ -218,7 +218,7 @@ scales:
           goal: { title: "Time my daylight to suit my sleep", category: body, perWeek: 5 }
       - id: middle
         from: 2.6
-        label: "A little out of step"
+        label: "Body clock a little out of step"
         meaning: "Your sleep hours fit your body clock on some days and miss it on others."
         motifs: [stepping-stones, reeds]
         insight:
@@ -255,7 +255,7 @@ scales:
           body: "After enough wakeful nights, the pillow itself can become a signal to start thinking. Then you try harder, and sleep is one of the few things that effort pushes away. This is a learned link, which is good news, because it can be unlearned."
         action:
           title: "Stop trying for a while"
-          body: "When you have been awake long enough to feel frustrated, get up if you safely can, and do something quiet in low light until you are drowsy. If this has gone on for months, ask a doctor about cognitive behavioural therapy for insomnia, a short, practical treatment."
+          body: "Wait until you feel sleepy before going to bed. When you have lain awake long enough to feel frustrated, get up if you safely can, and do something quiet in low light until you are drowsy. If this has gone on for months, ask a doctor about cognitive behavioural therapy for insomnia, a short, practical treatment."
           goal: { title: "Go to bed only when I feel sleepy", category: body, perWeek: 5 }
       - id: middle
         from: 2.6
@@ -268,7 +268,7 @@ scales:
         action:
           title: "Put the day to bed first"
           body: "Early in the evening, take five minutes to jot down what is unfinished and when you will see to it. Turn the clock to face the wall. If a thought calls in the night, you can tell it truthfully that it already has an appointment."
-          goal: { title: "List loose ends before the evening", category: mind, perWeek: 4 }
+          goal: { title: "List loose ends well before bed", category: mind, perWeek: 4 }
       - id: high
         from: 3.9
         label: "Drops off and stays off"
@@ -338,7 +338,7 @@ items:
   - { scale: duration, text: "I got by on less than six hours of sleep.", reverse: true }
   - { scale: satisfaction, text: "I would have been glad to have the same night’s sleep again." }
   - { scale: alertness, text: "I needed caffeine or constant activity just to stay awake.", reverse: true }
-  - { scale: regularity, text: "I could have said in the morning roughly when I would go to bed." }
+  - { scale: regularity, text: "My sleep kept to much the same timetable from week to week." }
   - { scale: duration, text: "I had a backlog of lost sleep to catch up on.", reverse: true }
   - { scale: efficiency, text: "I woke far too early and stayed awake, though I wanted more sleep.", reverse: true }
   - { scale: timing, text: "I slept at the hours I would choose if I had no obligations." }
