@@ -165,7 +165,7 @@ scales:
           goal: { title: "Look back at what I got through", category: mind, perWeek: 1 }
       - id: high
         from: 3.7
-        label: "Feels equal to it"
+        label: "Confident about coping"
         meaning: "You have generally trusted yourself to handle things."
         motifs: [lighthouse, tree]
         insight:
@@ -207,7 +207,7 @@ scales:
           goal: { title: "Spend 20 minutes on a nagging problem", category: growth, perWeek: 1 }
       - id: high
         from: 3.9
-        label: "Gets straight on to it"
+        label: "Tackles problems promptly"
         meaning: "Your usual answer to stress is to do something about its cause."
         motifs: [waterfall, windmill]
         insight:
@@ -279,7 +279,7 @@ scales:
           goal: { title: "Let one routine job wait", category: mind, perWeek: 1 }
       - id: middle
         from: 2.5
-        label: "Makes some room for trouble"
+        label: "Sets a few things aside"
         meaning: "You drop a few things to deal with a problem, and keep others going."
         motifs: [stepping-stones, heron]
         insight:
@@ -358,12 +358,12 @@ scales:
           title: "Forty tabs open"
           body: "You will spend an evening researching what somebody you know could have told you in five minutes. It has made you resourceful. It may also rest on a guess that asking is an imposition, when most people rather enjoy being consulted on what they know."
         action:
-          title: "Set a limit on being stuck"
-          body: "Give yourself half an hour with a problem. If you are no further on, send one specific question to a person or advice service likely to know, and mention what you have tried. That is still resourcefulness, with one more resource."
-          goal: { title: "Ask one question when I am stuck", category: social, perWeek: 1 }
+          title: "Ask a person before a search engine"
+          body: "There is often somebody who deals with your kind of problem every working day: a pharmacist, a union rep, a free advice service. Work out who that is and put one specific question to them before you start researching. They may know of options that you would never think to look up."
+          goal: { title: "Take a problem to someone who knows", category: social, perWeek: 1 }
       - id: middle
         from: 2.5
-        label: "Asks as a later resort"
+        label: "Tries alone, then asks"
         meaning: "You seek help with some problems, often after trying alone."
         motifs: [bridge, stepping-stones]
         insight:
@@ -393,12 +393,12 @@ scales:
     bands:
       - id: low
         from: 1
-        label: "Carries it privately"
+        label: "Carries stress privately"
         meaning: "You seldom look to others for comfort under stress."
         motifs: [cabin, heron]
         insight:
-          title: "People find out afterwards"
-          body: "‘Why didn’t you say?’ may be a familiar question. You tend to mention hard times once they are over and have a tidy ending. Perhaps talking seems pointless when it can’t fix anything. What it can change is whether you are alone while the thing remains unfixed."
+          title: "Nobody knows it is a bad week"
+          body: "The worse things get, the less anyone hears from you. Calls go to voicemail until you can sound like yourself again. Perhaps talking seems pointless when it can’t fix anything. What it can change is whether you are alone while the thing remains unfixed."
         action:
           title: "Company without the interview"
           body: "Tell someone, ‘It’s been a rough week. I don’t want to go into it, but I’d like some company.’ Then walk, cook or watch something together. If there is nobody to ask just now, a listening line or peer group counts too."
@@ -468,7 +468,7 @@ scales:
         action:
           title: "Follow the storm with something slow"
           body: "Have your say once, in full. Then, before telling anybody else, spend ten minutes on something that brings your pulse down, like a stroll or washing up in warm water. See whether the story still needs another outing."
-          goal: { title: "Wind down after letting it out", category: body, perWeek: 2 }
+          goal: { title: "Wind down after a rant or a cry", category: body, perWeek: 2 }
   - key: reinterpretation
     name: "Finding another angle"
     group: "Changing how you see it"
@@ -477,7 +477,7 @@ scales:
     bands:
       - id: low
         from: 1
-        label: "Takes bad news as bad"
+        label: "Seldom looks for an upside"
         meaning: "You seldom look for an upside or a lesson in a hard situation."
         motifs: [heron, lantern]
         insight:
@@ -486,7 +486,7 @@ scales:
         action:
           title: "Add an ‘and’"
           body: "Keep your complaint exactly as it is and extend it with one more fact: ‘The interview went badly, and now I know what they ask.’ The second half has to be something you believe. Save this for ordinary setbacks, and leave real losses alone."
-          goal: { title: "Add one true ‘and’ to a setback", category: mind, perWeek: 2 }
+          goal: { title: "Find one useful fact in a setback", category: mind, perWeek: 2 }
       - id: middle
         from: 2.6
         label: "Sees the upside later"
@@ -510,7 +510,7 @@ scales:
         action:
           title: "Give the loss its minute"
           body: "Before you look for the good in something, say plainly what it cost: ‘I really wanted that.’ Stay there for a few breaths. If the same thing keeps needing a bright side, ask what it would take to stop it happening."
-          goal: { title: "Admit a disappointment first", category: mind, perWeek: 1 }
+          goal: { title: "Let myself admit a disappointment", category: mind, perWeek: 1 }
   - key: acceptance
     name: "Accepting what is"
     group: "Changing how you see it"
@@ -528,7 +528,7 @@ scales:
         action:
           title: "Begin with ‘Given that’"
           body: "Practise on small annoyances. State the fact flatly and follow it with a question: ‘Given that the train is cancelled, what would make the next hour decent?’ Unclench your hands as you say it. You may have to repeat it, which is normal."
-          goal: { title: "Ask ‘given that, what now?’", category: mind, perWeek: 3 }
+          goal: { title: "Meet an annoyance with ‘What now?’", category: mind, perWeek: 3 }
       - id: middle
         from: 2.6
         label: "Comes to terms in time"
@@ -540,7 +540,7 @@ scales:
         action:
           title: "Do one thing that assumes it is true"
           body: "Let your hands go ahead of your feelings. Change the date in the calendar, return the kit or tell one more person the news. Each small practical act settles the matter a bit further than thinking about it again would."
-          goal: { title: "Take one step that fits the new facts", category: growth, perWeek: 1 }
+          goal: { title: "Take one step to adjust to a change", category: growth, perWeek: 1 }
       - id: high
         from: 3.9
         label: "Works with what is"
@@ -594,7 +594,7 @@ scales:
         action:
           title: "Follow the joke with the truth"
           body: "With one person you trust, let the laugh finish and then add, ‘Seriously, though, it’s been hard.’ Leave a pause and resist filling it. You keep the humour, and they get a chance to be more than your audience."
-          goal: { title: "Say the serious part too", category: social, perWeek: 1 }
+          goal: { title: "Follow a joke with how I really feel", category: social, perWeek: 1 }
   - key: faith
     name: "Drawing on faith"
     group: "Changing how you see it"
@@ -612,7 +612,7 @@ scales:
         action:
           title: "Visit something bigger than the problem"
           body: "Take a worry to a place that dwarfs it: a hilltop, an old tree, a museum case of things made thousands of years ago. Stay for ten minutes without trying to solve anything. A change of scale asks for no beliefs at all."
-          goal: { title: "Spend time somewhere that gives scale", category: mind, perWeek: 1 }
+          goal: { title: "Visit a place that gives perspective", category: mind, perWeek: 1 }
       - id: middle
         from: 2
         label: "Turns to faith at times"
@@ -636,7 +636,7 @@ scales:
         action:
           title: "Pair the prayer with a step"
           body: "After bringing a trouble to your practice, stay a moment longer and ask which part is yours to do today. Then do that part. If you belong to a community, let one person in it know what you are carrying."
-          goal: { title: "Follow reflection with one step", category: growth, perWeek: 3 }
+          goal: { title: "Pair prayer with one practical step", category: growth, perWeek: 3 }
   - key: distraction
     name: "Taking your mind off it"
     group: "Stepping away"
@@ -645,7 +645,7 @@ scales:
     bands:
       - id: low
         from: 1
-        label: "Rarely looks away"
+        label: "Seldom seeks distraction"
         meaning: "You seldom use other activities to get a break from stress."
         motifs: [lighthouse, heron]
         insight:
@@ -678,7 +678,7 @@ scales:
         action:
           title: "Ten minutes buys the evening"
           body: "Before you disappear into something pleasant, spend ten minutes facing the thing: read the letter, make the list, send the one message. Then go and enjoy yourself. Escapes are much better with nobody tapping on the window."
-          goal: { title: "Face it for ten minutes first", category: growth, perWeek: 3 }
+          goal: { title: "Face a problem for ten minutes", category: growth, perWeek: 3 }
   - key: denial
     name: "Looking the other way"
     group: "Stepping away"
@@ -783,7 +783,7 @@ items:
   - { scale: denial, text: "I tell myself everything is fine when the signs say otherwise." }
   - { scale: practical-support, text: "I track down someone who knows more about it than I do." }
   - { scale: acceptance, text: "I take the facts as they are and start from there." }
-  - { scale: prioritising, text: "I cancel other plans to give it my full attention." }
+  - { scale: prioritising, text: "I clear my diary for the next day or two." }
   - { scale: venting, text: "I have a good cry or a good rant." }
   - { scale: reinterpretation, text: "I ask myself what this might make possible." }
   - { scale: restraint, text: "I sleep on it before I respond." }
@@ -793,7 +793,7 @@ items:
   - { scale: venting, text: "People around me can see and hear how stressed I am." }
   - { scale: active-coping, text: "I fix whichever part I can that same day." }
   - { scale: acceptance, text: "I keep protesting inwardly about things that are already settled.", reverse: true }
-  - { scale: distraction, text: "I find unrelated jobs to keep my mind occupied." }
+  - { scale: distraction, text: "I start cleaning, sorting or pottering to keep the thoughts away." }
   - { scale: practical-support, text: "I ask someone to take a task off my hands." }
   - { scale: restraint, text: "I deliberately wait to see how things develop before making a move." }
   - { scale: humour, text: "I turn it into a funny story while it is still going on." }
@@ -816,4 +816,4 @@ items:
   - { scale: prioritising, text: "I narrow my life down to that one thing until it is over." }
   - { scale: humour, text: "I use dark or silly humour to take the edge off." }
   - { scale: acceptance, text: "I make my peace with the parts that are beyond my control." }
-  - { scale: reinterpretation, text: "I find a more hopeful way to describe the situation to myself." }
+  - { scale: reinterpretation, text: "I remind myself of past setbacks that led somewhere good." }
