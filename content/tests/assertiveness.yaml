@@ -125,7 +125,7 @@ scales:
     bands:
       - id: low
         from: 1
-        label: "Keeps gaps out of sight"
+        label: "Finds ‘I don’t know’ hard"
         meaning: "You find it hard to let people see what you don’t know or can’t do."
         motifs: [cabin, heron]
         insight:
@@ -137,7 +137,7 @@ scales:
           goal: { title: "Ask as soon as I don’t follow", category: growth, perWeek: 2 }
       - id: middle
         from: 2.75
-        label: "Owns up to some gaps"
+        label: "Admits some limits"
         meaning: "You admit limits fairly easily, except where you feel you should know better."
         motifs: [boat, bridge]
         insight:
@@ -154,11 +154,11 @@ scales:
         motifs: [tree, wildflowers]
         insight:
           title: "You ask the room’s question"
-          body: "When you say, ‘Sorry, what does that stand for?’ at least one other person silently thanks you. With little to hide, you learn quickly and your mistakes get caught early. Strangers who hear only your disclaimers, however, might not realise how much you do know."
+          body: "When you say, ‘Sorry, what does that stand for?’ at least one other person silently thanks you. With little to hide, you learn quickly and your mistakes get caught early. A stranger who hears only your disclaimers might not realise how much you do know."
         action:
           title: "State the sure part too"
           body: "When you flag a limit, put what you are confident of right beside it: ‘I haven’t used that system, but I’ve run three like it.’ Being accurate about yourself includes the strengths, and it helps people judge what to trust you with."
-          goal: { title: "Name a strength beside a limit", category: career, perWeek: 1 }
+          goal: { title: "Tell someone what I am good at", category: career, perWeek: 1 }
   - key: initiating
     name: "Speaking first"
     description: "How readily you start a conversation, offer a view or ask for what you want."
@@ -195,7 +195,7 @@ scales:
         motifs: [boat, balloon]
         insight:
           title: "Silences don’t last long near you"
-          body: "When someone asks, ‘Any thoughts?’ you generally have one, and things get moving because of it. What is said first tends to set the course, though. People who needed a few more seconds may end up responding to your idea and never mention their own."
+          body: "When someone asks, ‘Any thoughts?’ you generally have one, and things get moving because of it. Since the first remark tends to set the course, people who needed a few more seconds may end up responding to your idea and never mention their own."
         action:
           title: "Go third"
           body: "Once in a while, decide to let two people speak before you do, however long the pause. Count slowly if it helps. Your point will still be there, and you may hear something that would otherwise have stayed in somebody’s head."
@@ -236,7 +236,7 @@ scales:
         motifs: [wildflowers, campfire]
         insight:
           title: "You say the nice thing out loud"
-          body: "Most people think something admiring several times a day and keep it to themselves. Yours tends to get delivered. Few would call that assertiveness, yet it takes the same willingness to be open, and it makes your occasional criticism far easier to hear."
+          body: "A great many admiring thoughts never leave the head they occur in. Yours tend to get delivered. Few would call that assertiveness, yet it takes the same willingness to be open, and it makes your occasional criticism far easier to hear."
         action:
           title: "Praise someone behind their back"
           body: "Send your good opinion where it can do some work. Tell the manager about the helpful assistant, or mention a colleague’s part in something to the person who decides their future. Look especially for people whose jobs get noticed only when they go wrong."
@@ -254,7 +254,7 @@ scales:
         motifs: [jetty, swans]
         insight:
           title: "The clipboard holds no charm"
-          body: "You can be part of something without needing to steer it, and people rarely feel managed by you. Every so often, though, you are the one who knows the way, and you find yourself following a more confident person in the wrong direction."
+          body: "You can be part of something without needing to steer it, and people rarely feel managed by you. Then comes the day when you are the one who knows the way, and you find yourself following a more confident person in the wrong direction."
         action:
           title: "Lead where you know the ground"
           body: "When a small decision falls within something you understand well, claim it: ‘I know this area, follow me.’ It lasts ten minutes and commits you to nothing further. A dithering group usually takes it as a kindness."
@@ -506,7 +506,7 @@ scales:
         motifs: [swans, reeds]
         insight:
           title: "Four drafts of a two-line message"
-          body: "You hear how a sentence will land before you send it, and you seldom bruise anybody by accident. When the news is bad, though, your kindness can blur it. A person may walk away from your gentle refusal still hoping, which is harder on them in the end."
+          body: "You hear how a sentence will land before you send it, and you seldom bruise anybody by accident. Bad news can come out blurred by all that care. A person may walk away from your gentle refusal still hoping, which is harder on them in the end."
         action:
           title: "Put the answer in the first line"
           body: "When you have something unwelcome to say, state it at the start in words that can’t be misread, and put all your warmth after it. Reread once, checking only whether a hopeful person could take it as a maybe."
@@ -551,8 +551,8 @@ scales:
           body: "Haggling and office politics probably strike you as tiring, and nobody has to wonder what you are really after. That earns lasting trust. Some situations are set up on the assumption that you will bargain, though, and there the first offer was never meant to be accepted."
         action:
           title: "Ask one honest question"
-          body: "When a renewal, quote or job offer arrives, find out the going rate and then say, ‘Is there any room on that?’ Wait for the reply. There is no bluffing involved, and the person opposite has very likely been expecting it."
-          goal: { title: "Ask whether terms can be improved", category: career, perWeek: 1 }
+          body: "Take one bill, quote or fee each week and look up the going rate. If yours compares badly, say, ‘Is there any room on that?’ Wait for the reply. There is no bluffing involved, and the person opposite has very likely been expecting it."
+          goal: { title: "Check one deal I could improve", category: career, perWeek: 1 }
       - id: middle
         from: 2.25
         label: "Tactical on occasion"
@@ -572,16 +572,16 @@ scales:
         motifs: [balloon, heron]
         insight:
           title: "You can see the board"
-          body: "You notice who really decides, what they want and when to hold back a card. It gets you good deals, and it makes you a formidable ally. Most of life is played against the same few people repeatedly, however, and anyone who feels outmanoeuvred comes to the next round guarded."
+          body: "You notice who really decides, what they want and when to hold back a card. It gets you good deals, and it makes you a formidable ally. Much of life is spent dealing with the same few people, and anyone who feels outmanoeuvred comes to the next round guarded."
         action:
           title: "Leave something on the table"
           body: "In a dealing with someone you will meet again, stop short of the best you could get, or tell them something useful that you could have kept back. Aim for an outcome that they will still be pleased with once they have thought it over."
           goal: { title: "Let the other person win something", category: social, perWeek: 1 }
 
 items:
-  - { scale: initiating, text: "In a room of strangers, I go up and introduce myself." }
+  - { scale: initiating, text: "When a new face appears somewhere I go, I am the first to say hello." }
   - { scale: warm, text: "I remember what is going on in people’s lives and ask about it." }
-  - { scale: objecting, text: "If I am brought the wrong order, I ask for it to be changed." }
+  - { scale: objecting, text: "If someone volunteers me for a job without asking, I tell them that I mind." }
   - { scale: reserved, text: "People can know me for ages and learn little about my life." }
   - { scale: dominant, text: "When a group is dithering, I decide what we will do." }
   - { scale: admitting-limits, text: "I nod along to hide that I have lost the thread.", reverse: true }
