@@ -147,10 +147,10 @@ scales:
           body: "Looking back at the last time you blew up, there was probably a run-up: a poor night, a skipped meal, a hot face, a voice getting faster. The outburst is over quickly for you. For whoever was in the room, it can last a good deal longer."
         action:
           title: "Learn your first signal"
-          body: "Work out the earliest thing your body does on the way to losing your temper, whether it is jaw, chest or hands. Check for it at the most pressured point of each day. When it is there, take ten minutes elsewhere before you say anything more."
+          body: "Work out the earliest thing your body does on the way to losing your temper, whether it is jaw, chest or hands. Check for it at the most pressured point of each day. When it is there, take ten minutes elsewhere. If your temper has frightened anyone, ask a doctor or counsellor for help with it."
           goal: { title: "Check for my early anger signal", category: body, perWeek: 5 }
       - id: high
-        from: 3
+        from: 3.25
         label: "Anger can take over"
         meaning: "Your anger gets out of control often enough that help with it would be worthwhile."
         support: distress
@@ -194,7 +194,7 @@ scales:
           goal: { title: "Plan a treat before I crave one", category: mind, perWeek: 2 }
       - id: high
         from: 3.5
-        label: "Wants it now"
+        label: "Urges pull hard"
         meaning: "Strong urges often carry you along before you have counted the cost."
         motifs: [waterfall, balloon]
         insight:
@@ -245,7 +245,7 @@ scales:
         action:
           title: "Stay two minutes past the groan"
           body: "Begin something you have been dodging, and wait for the moment you want to stop. Carry on for just two minutes beyond it, then finish with a clear conscience. You are practising being bored and staying, so how much gets done hardly matters."
-          goal: { title: "Go two minutes past wanting to stop", category: growth, perWeek: 4 }
+          goal: { title: "Give a dull task two more minutes", category: growth, perWeek: 4 }
   - key: compliant
     name: "The pleaser"
     group: "Ways of protecting yourself"
@@ -266,7 +266,7 @@ scales:
           goal: { title: "Give someone an easy way to say no", category: social, perWeek: 1 }
       - id: middle
         from: 2.5
-        label: "Pleases certain people"
+        label: "Eager to please at times"
         meaning: "In some company you hide your own wishes to stay in favour."
         motifs: [reeds, swans]
         insight:
@@ -296,7 +296,7 @@ scales:
     bands:
       - id: low
         from: 1
-        label: "Stays within reach"
+        label: "Stays emotionally present"
         meaning: "You tend to remain in touch with your feelings, and with people, under strain."
         motifs: [bridge, wildflowers]
         insight:
@@ -392,7 +392,7 @@ scales:
           goal: { title: "Own one thing I did well", category: growth, perWeek: 1 }
       - id: middle
         from: 2.25
-        label: "Polishes up when unsure"
+        label: "Keen to impress at times"
         meaning: "In some company you feel a pull to impress or compete."
         motifs: [balloon, heron]
         insight:
@@ -401,10 +401,10 @@ scales:
         action:
           title: "Stay with their story"
           body: "When you feel your own better story loading, hold it and put a second question to the other person about theirs. Notice how the conversation feels afterwards. People generally warm more to someone who was interested than to someone who was impressive."
-          goal: { title: "Ask a second question about them", category: social, perWeek: 2 }
+          goal: { title: "Ask someone a follow-up question", category: social, perWeek: 2 }
       - id: high
         from: 3.5
-        label: "Needs to shine"
+        label: "Feels safest when admired"
         meaning: "You often rely on standing out or coming first to feel secure."
         motifs: [lighthouse, balloon]
         insight:
@@ -442,11 +442,11 @@ scales:
           body: "Feel mocked or cornered, and something precise and unkind can be out in a second. It works, in that the other person stops. But they may remember the wording for years, long after you have both forgotten that you were the one who felt hurt first."
         action:
           title: "Say ‘ouch’ instead"
-          body: "When the perfect cutting reply arrives, take it as a sign that something landed on you. Report that: ‘That stung.’ If the barb has already gone out, go back the same day and withdraw it, with no ‘but you’ attached."
+          body: "When the perfect cutting reply arrives, take it as a sign that something landed on you. Report that: ‘That stung.’ If the barb has already gone out, go back the same day and withdraw it, with no ‘but you’ attached. Should anyone close seem wary of you, take that to a counsellor."
           goal: { title: "Hold back a cutting reply", category: social, perWeek: 2 }
       - id: high
-        from: 3
-        label: "Defends by attacking"
+        from: 3.25
+        label: "Comes out fighting"
         meaning: "You often protect yourself by making other people feel small or wary."
         motifs: [bridge, stepping-stones]
         insight:
@@ -498,7 +498,7 @@ scales:
         action:
           title: "Interrupt the hearing"
           body: "When the voice starts, answer briefly, ‘That’s the punisher, and I’m not taking this now’, and turn to something in front of you. It is much easier with an ally, so consider telling a counsellor or doctor. If it urges you to hurt yourself, ring a support line at once."
-          goal: { title: "Name the punisher and turn away", category: mind, perWeek: 4 }
+          goal: { title: "Turn away from a punishing thought", category: mind, perWeek: 4 }
   - key: demanding
     name: "The taskmaster"
     group: "Inner critics"
@@ -511,10 +511,10 @@ scales:
         meaning: "You can stop, rest and leave things imperfect without much guilt."
         motifs: [jetty, wildflowers]
         insight:
-          title: "You can sit down in an untidy room"
+          title: "The rest can wait until morning"
           body: "An unfinished list doesn’t follow you into the bath. You do what the job needs and then you stop, which some people spend years trying to learn. With little pressure from within, your best efforts tend to come when something really interests you."
         action:
-          title: "Go the extra mile for love"
+          title: "Be a perfectionist for fun"
           body: "Find one thing that you would enjoy doing unusually well, whether it is a loaf, a letter or a flower bed. Give it more care than it strictly needs. High standards are a pleasure when you are the one who invited them."
           goal: { title: "Do one thing well for the joy of it", category: growth, perWeek: 1 }
       - id: middle
@@ -641,13 +641,13 @@ items:
   - { scale: punitive, text: "When something bad happens to me, a voice inside says it serves me right." }
   - { scale: enraged, text: "Once I start shouting, it is very hard to stop." }
   - { scale: attacking, text: "When I feel threatened, I aim for the other person’s sore spot." }
-  - { scale: healthy-adult, text: "I notice what I need and find a reasonable way to get it." }
+  - { scale: healthy-adult, text: "When I need something, I find a reasonable way to get it." }
   - { scale: undisciplined, text: "I leave dull chores until they turn into real problems." }
   - { scale: detached, text: "I go through the day on autopilot, feeling very little." }
   - { scale: contented, text: "I feel safe enough with people to be silly." }
   - { scale: angry, text: "Something in me wants to yell, ‘What about me?’" }
   - { scale: demanding, text: "As soon as I achieve something, I raise the bar." }
-  - { scale: impulsive, text: "I send messages in the heat of the moment that I later wish back." }
+  - { scale: impulsive, text: "I send messages in the heat of the moment that I later wish I could unsend." }
   - { scale: vulnerable, text: "I feel small and lost, however capable I look." }
   - { scale: self-aggrandising, text: "In a new group, I look for ways in which I am ahead of the others." }
   - { scale: compliant, text: "I adjust my opinions to match whoever I am with." }
@@ -681,5 +681,5 @@ items:
   - { scale: impulsive, text: "An urge feels so pressing that I act on it there and then." }
   - { scale: punitive, text: "When people are kind to me, I think they would stop if they really knew me." }
   - { scale: demanding, text: "I push on through tiredness because stopping feels like failing." }
-  - { scale: healthy-adult, text: "I handle my responsibilities while still looking after myself." }
+  - { scale: healthy-adult, text: "In a demanding week, I still take proper care of myself." }
   - { scale: contented, text: "I have a warm, settled sense that I am wanted as I am." }
