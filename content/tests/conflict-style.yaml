@@ -62,7 +62,7 @@ scales:
         action:
           title: "Ask for a number"
           body: "Before either of you concedes, each say how much you care, from one to ten. Let the higher number have it this time. It takes seconds, and it stops the decision going to whoever sighs most convincingly."
-          goal: { title: "Compare how much we each care", category: social, perWeek: 1 }
+          goal: { title: "Ask someone how much a choice matters", category: social, perWeek: 1 }
       - id: high
         from: 3.5
         label: "Quick to give way"
@@ -156,7 +156,7 @@ scales:
         action:
           title: "Put their case for them"
           body: "Before your next rebuttal, sum up the other person’s view until they say, ‘Yes, that’s it.’ Only then reply. You give up no ground by doing this, and people who feel understood have far less need to keep fighting."
-          goal: { title: "Sum up their view before replying", category: social, perWeek: 2 }
+          goal: { title: "Sum up the other view before I reply", category: social, perWeek: 2 }
   - key: problem-solving
     name: "Solving it together"
     description: "How far you dig for an answer that gives both sides what they need."
@@ -256,8 +256,8 @@ items:
   - { scale: problem-solving, text: "I explain what I need underneath, so that we can plan around it together." }
   - { scale: avoiding, text: "I bring it up at the first opportunity.", reverse: true }
   - { scale: forcing, text: "I go straight for the weak spots in their argument." }
-  - { scale: problem-solving, text: "I stay with the conversation until we have a plan we both like." }
-  - { scale: compromising, text: "I look for a quick, even split that we can both live with." }
+  - { scale: problem-solving, text: "Before we settle, I check whether anything is still bothering either of us." }
+  - { scale: compromising, text: "If we name different times or amounts, I suggest one in between." }
   - { scale: avoiding, text: "I keep out of their way for a while." }
   - { scale: yielding, text: "I go with their plan to keep things friendly." }
   - { scale: forcing, text: "The more they resist, the more firmly I insist." }
