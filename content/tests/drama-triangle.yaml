@@ -31,6 +31,8 @@ evidence:
     - "The triangle does not apply to abuse, discrimination or real hardship. Being mistreated is not a role that you chose."
     - "Caring for someone who truly depends on you can raise the rescuing score."
   sources:
+    - citation: "Karpman (1968). Fairy tales and script drama analysis. Transactional Analysis Bulletin, 7, 39–43."
+      url: "https://scholar.google.com/scholar?q=Karpman+Fairy+tales+and+script+drama+analysis"
     - citation: "Lac & Donaldson (2022). Development and validation of the Drama Triangle Scale. Journal of Interpersonal Violence, 37, NP4057–NP4081."
       url: "https://doi.org/10.1177/0886260520957696"
 
@@ -58,7 +60,7 @@ scales:
         meaning: "With some people or problems, you take on more than was asked."
         motifs: [boat, bridge]
         insight:
-          title: "One person has your number"
+          title: "One name sets you running"
           body: "With most people you can listen and leave it there. Then a particular name lights up your phone and you are reaching for your shoes before you have answered. Often it is someone you once had good reason to look after, and the arrangement has never been reviewed."
         action:
           title: "Ask which kind of help"
@@ -100,14 +102,14 @@ scales:
         motifs: [windmill, reeds]
         insight:
           title: "The sharpness has a history"
-          body: "The remark about the wet towel is seldom just about the towel. It tends to come after several days of saying nothing and doing more than your share. To you it is the last straw, while to them it seems to come from a clear sky."
+          body: "The remark about the wet towel is seldom just about the towel. It may follow several days of minding about things and mentioning none of them. To you it is the last straw, while to them it seems to come from a clear sky."
         action:
           title: "Ask at the first straw"
           body: "Catch an irritation while it is still mild and turn it into a request about the future: ‘Could you text if you’ll be late?’ Leave out the previous occasions. A small ask made early rarely needs an edge."
           goal: { title: "Turn a grumble into a request", category: social, perWeek: 2 }
       - id: high
         from: 4
-        label: "Quick to find fault"
+        label: "Often slips into blame"
         meaning: "Under strain you often take charge by pointing out who got it wrong."
         motifs: [waterfall, cairn]
         insight:
