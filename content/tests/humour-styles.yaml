@@ -57,7 +57,7 @@ scales:
         motifs: [cabin, campfire]
         insight:
           title: "‘I never knew you were funny’"
-          body: "You may have heard that from someone who had known you for months. Your humour tends to need a bit of shared history to work with, and some confidence that it will be caught. So when you do start being daft with a person, it means that they are in."
+          body: "You may have heard that from someone who had known you for months. Your humour tends to need a bit of shared history to work with, and some confidence that it will be caught. So when you do start being daft with a person, it is a sign that you trust them."
         action:
           title: "Start a running joke"
           body: "With someone you are still getting to know, refer back to a small mishap or oddity that you both witnessed, like the lift that sighs or the meeting about meetings. It takes no wit, only memory, and it gives the two of you something of your own."
@@ -81,7 +81,7 @@ scales:
     bands:
       - id: low
         from: 1
-        label: "Takes the day as it is"
+        label: "Seldom laughs things off"
         meaning: "You seldom use humour to lift your own mood."
         motifs: [cairn, jetty]
         insight:
@@ -105,7 +105,7 @@ scales:
           goal: { title: "Narrate a dull moment for fun", category: mind, perWeek: 2 }
       - id: high
         from: 5.3
-        label: "Carries an inner comedy"
+        label: "Finds life quietly funny"
         meaning: "You find life’s absurdities entertaining, even when you are alone."
         motifs: [balloon, wildflowers]
         insight:
@@ -184,7 +184,7 @@ scales:
         action:
           title: "Skip the warm-up apology"
           body: "When you are about to show your work, serve a meal or walk in wearing something new, leave out the joke that lowers expectations. Just say ‘Here it is.’ Let people have their own reaction before you hand them one."
-          goal: { title: "Show something without mocking it", category: growth, perWeek: 2 }
+          goal: { title: "Show my work without mocking it", category: growth, perWeek: 2 }
       - id: high
         from: 4.9
         label: "Often your own punchline"
@@ -196,7 +196,7 @@ scales:
         action:
           title: "Retire one routine"
           body: "Choose the joke about yourself that is closest to really hurting, and give it a week off. Be as funny as you like about everything else. If friends have picked it up from you, tell the kindest of them that you have gone off that one."
-          goal: { title: "Go a day without my sorest joke", category: mind, perWeek: 4 }
+          goal: { title: "Go a day without putting myself down", category: mind, perWeek: 4 }
 
 items:
   - { scale: affiliative, text: "When a group feels stiff, I say something light to loosen it." }
@@ -206,15 +206,15 @@ items:
   - { scale: self-enhancing, text: "When a day goes wrong in several ways at once, I start to enjoy the farce." }
   - { scale: affiliative, text: "Most of my friendships have running jokes." }
   - { scale: self-defeating, text: "I play the hopeless one in a group because it makes people warm to me." }
-  - { scale: aggressive, text: "I keep a funny remark to myself if it might embarrass someone.", reverse: true }
+  - { scale: aggressive, text: "People can get a word wrong in front of me without being teased for it.", reverse: true }
   - { scale: affiliative, text: "My conversations tend to stay serious from start to finish.", reverse: true }
   - { scale: aggressive, text: "I enjoy winding people up to see how they react." }
   - { scale: self-enhancing, text: "Odd little things, like a badly worded sign, keep me cheerful for ages." }
   - { scale: self-defeating, text: "Some of the jokes I tell about myself leave me feeling worse." }
   - { scale: aggressive, text: "I get laughs by imitating people or retelling their blunders." }
-  - { scale: affiliative, text: "I send people things just because I know it will make them giggle." }
+  - { scale: affiliative, text: "I send people messages purely to make them giggle." }
   - { scale: self-defeating, text: "I keep my real insecurities out of my jokes.", reverse: true }
-  - { scale: self-enhancing, text: "Everyday mishaps only annoy me, however comic they might look.", reverse: true }
+  - { scale: self-enhancing, text: "The comic side of an everyday mishap tends to pass me by.", reverse: true }
   - { scale: self-defeating, text: "I offer up my most humiliating moments to keep people entertained." }
   - { scale: aggressive, text: "I quite often have to tell someone that I was only joking." }
   - { scale: self-enhancing, text: "I shrink my worries by picturing them in a ridiculous way." }
