@@ -31,6 +31,8 @@ evidence:
   sources:
     - citation: "Davis (1983). Measuring individual differences in empathy: evidence for a multidimensional approach. Journal of Personality and Social Psychology, 44, 113–126."
       url: "https://doi.org/10.1037/0022-3514.44.1.113"
+    - citation: "Barchard (2001). Emotional and social intelligence: examining its place in the nomological network. Doctoral thesis, University of British Columbia."
+      url: "https://scholar.google.com/scholar?q=Emotional+and+social+intelligence%3A+examining+its+place+in+the+nomological+network"
 
 scales:
   - key: perspective-taking
@@ -134,7 +136,7 @@ scales:
           goal: { title: "Show someone I see how they feel", category: social, perWeek: 1 }
       - id: middle
         from: 2.25
-        label: "Shaken but still there"
+        label: "Stirred by others’ distress"
         meaning: "Other people’s distress unsettles you, though you can usually stay with it."
         motifs: [reeds, boat]
         insight:
@@ -179,7 +181,7 @@ scales:
         meaning: "Now and then a character gets through to you deeply."
         motifs: [boat, lantern]
         insight:
-          title: "Ambushed by an advert"
+          title: "Ambushed by a cartoon"
           body: "You can sit unmoved through a famous tragedy and then be undone by a cartoon about an old man and his house. The stories that get past your guard tend to have something in common. Often it is a thing that you miss, fear or hope for yourself."
         action:
           title: "Swap the scenes that got you"
@@ -196,7 +198,7 @@ scales:
         action:
           title: "Choose stories like company"
           body: "Before you start something, ask whether you want to live in that world tonight. Keep a gentle favourite on hand for fragile days, and save the harrowing masterpiece for when you have time to come back from it slowly."
-          goal: { title: "Match my evening story to my mood", category: mind, perWeek: 3 }
+          goal: { title: "Choose a gentle story for the evening", category: mind, perWeek: 3 }
   - key: shared-joy
     name: "Sharing joy"
     description: "How readily other people’s happiness becomes your own."
@@ -243,20 +245,20 @@ items:
   - { scale: shared-joy, text: "A friend’s good news can make my whole day." }
   - { scale: perspective-taking, text: "When someone is rude, I wonder what sort of day they have had." }
   - { scale: fantasy, text: "I miss the characters after a book or series has ended." }
-  - { scale: concern, text: "Seeing someone left out makes me want to look after them." }
+  - { scale: concern, text: "If the person serving me looks exhausted, I want to make their day easier." }
   - { scale: personal-distress, text: "When someone cries in front of me, I get so tense that I want to escape." }
   - { scale: perspective-taking, text: "I can explain a view I dislike in a way its supporters would accept." }
   - { scale: shared-joy, text: "I catch myself beaming when I see strangers being reunited." }
-  - { scale: concern, text: "Hard-luck stories leave me unmoved.", reverse: true }
+  - { scale: concern, text: "When an acquaintance tells me their troubles, my sympathy is more polite than felt.", reverse: true }
   - { scale: fantasy, text: "I find it hard to care what happens to made-up people.", reverse: true }
   - { scale: personal-distress, text: "If a person near me is panicking, my own heart starts to race." }
   - { scale: concern, text: "Days after hearing of someone’s trouble, I am still hoping they are all right." }
   - { scale: perspective-taking, text: "When a choice seems silly to me, I spend little time on the person’s reasons.", reverse: true }
   - { scale: personal-distress, text: "I stay settled inside while someone tells me about something awful.", reverse: true }
-  - { scale: shared-joy, text: "Other people’s excitement leaves my own mood where it was.", reverse: true }
+  - { scale: shared-joy, text: "When a room bursts into cheers for someone, I feel like a bystander.", reverse: true }
   - { scale: fantasy, text: "I squirm when a character in a story is about to be embarrassed." }
   - { scale: perspective-taking, text: "Before giving someone news, I think about what it will mean from their position." }
-  - { scale: personal-distress, text: "Being around someone in pain upsets me so much that I struggle to help." }
+  - { scale: personal-distress, text: "After visiting someone who is suffering, I feel shaky for hours." }
   - { scale: fantasy, text: "The mood of a story stays with me for hours afterwards." }
   - { scale: concern, text: "My heart goes out to a stranger who is having a bad time." }
   - { scale: shared-joy, text: "Watching someone open a present they love is as good as getting one." }
