@@ -54,7 +54,7 @@ scales:
           body: "An evening by yourself is mostly just an evening, because you know people are there on either side of it. That ease usually rests on small routines: the group chat, the regular call, the familiar face. They are easy to overlook until a move or a new job interrupts them."
         action:
           title: "Notice who has gone quiet"
-          body: "Scroll down your messages to someone you haven’t heard from in a while, and send a note that needs no clever reply. People who feel lonely often find it hardest to make the first move, and just now it costs you very little."
+          body: "Who has stopped turning up lately, or recently moved, retired or had a baby? Send them a note that needs no clever reply. People who feel lonely often find it hardest to make the first move, and just now it costs you very little."
           goal: { title: "Message someone who has gone quiet", category: social, perWeek: 1 }
       - id: middle
         from: 2.25
@@ -95,7 +95,7 @@ scales:
           body: "There is probably a person to whom you can say ‘It happened again’ and need add nothing. Being known like that is restful. Its one hazard is that you may both stop asking questions, and go on loving a version of each other that is slightly out of date."
         action:
           title: "Ask what you think you know"
-          body: "Put a question to your closest person that you haven’t asked for years. What are they looking forward to? What have they changed their mind about? Guess the answer privately first, and enjoy it if you turn out to be wrong."
+          body: "Put a question to your closest person that you haven’t asked for years. What are they looking forward to? Where would they live if they could choose? Guess the answer privately first, and enjoy it if you turn out to be wrong."
           goal: { title: "Ask someone close a fresh question", category: love, perWeek: 1 }
       - id: middle
         from: 2.25
@@ -108,7 +108,7 @@ scales:
         action:
           title: "Add the next sentence"
           body: "When you give someone your usual summary, go one line further than you normally would. After ‘Work’s busy’, try ‘and I’m not sure I still want to be there.’ Closeness mostly grows by small steps like this, offered and then returned."
-          goal: { title: "Share one sentence more than usual", category: social, perWeek: 2 }
+          goal: { title: "Confide a little more than usual", category: social, perWeek: 2 }
       - id: high
         from: 3.5
         label: "Longs to be known"
@@ -136,8 +136,8 @@ scales:
           body: "Whether it is two people or twenty, your circle seems to fit. Somewhere in it, someone is doing the unglamorous work of proposing dates and chasing replies. Friendships that feel effortless nearly always have such a person, and it is worth knowing whether it is you."
         action:
           title: "Take a turn as organiser"
-          body: "Get the next meeting into the diary before the current one ends, while everyone has their phone out and is feeling fond. If a friend usually does the arranging, tell them that you have noticed and that this one is on you."
-          goal: { title: "Fix the next date with a friend", category: social, perWeek: 1 }
+          body: "If a friend usually does the arranging, tell them that you have noticed and that the next one is yours. Offer two dates and book the table. If the organiser is always you, ask someone else to choose the place, and enjoy being taken along."
+          goal: { title: "Share the planning with my friends", category: social, perWeek: 1 }
       - id: middle
         from: 2.25
         label: "Friends feel a bit distant"
@@ -181,7 +181,7 @@ scales:
           goal: { title: "Welcome someone on the edge", category: social, perWeek: 1 }
       - id: middle
         from: 2.25
-        label: "Half in, half out"
+        label: "Partly at home in groups"
         meaning: "You take part in groups without always feeling that you belong."
         motifs: [jetty, birds]
         insight:
@@ -202,7 +202,7 @@ scales:
         action:
           title: "Same place, same time, four times"
           body: "Choose a weekly gathering built around doing something, so that talk is optional: a choir, a community garden, a games night, an online workshop. Go four times before you judge it. Feeling like a stranger on the first visit is part of the process for everyone."
-          goal: { title: "Turn up to the same group", category: social, perWeek: 1 }
+          goal: { title: "Go along to a weekly group", category: social, perWeek: 1 }
   - key: emotional-support
     name: "Someone to listen"
     group: "Support within reach"
@@ -270,7 +270,7 @@ scales:
         motifs: [windmill, boat]
         insight:
           title: "Saved for a real emergency"
-          body: "Somebody would come if it were serious. For anything less, you may pay for the taxi or wrestle the wardrobe upstairs yourself, as though favours came from a small fixed supply. Between most people they work the other way, and get easier with use."
+          body: "Somebody would come if it were serious. For anything less, you may pay for the taxi or take a day off to wait for the plumber, as though favours came from a small fixed supply. Between most people they work the other way, and get easier with use."
         action:
           title: "Put a favour into circulation"
           body: "Borrow something you could have bought, or ask for twenty minutes of help with a two-person job. Return it with thanks and an offer of your own. Going first tells the other person that they may ask you too."
