@@ -61,7 +61,7 @@ scales:
         motifs: [reeds, bridge]
         insight:
           title: "Doubt picks its moments"
-          body: "On a good day a one-word reply is just brief. After a bad night, or from one particular person, the same word can occupy you until lunch. Look at your four relationships separately: a middling score often hides three calm ones and one tender spot."
+          body: "On a good day a one-word reply is just brief. After a bad night, or from one particular person, the same word can occupy you until lunch. Look at your four relationships separately: a middling score can hide three calm ones and one tender spot."
         action:
           title: "Find out what sets it off"
           body: "When you next wonder where you stand with someone, note who it was, what they did and how your day had been going. After a few entries, see which repeats: the person, the signal or your own tiredness."
@@ -96,7 +96,7 @@ scales:
         action:
           title: "Offer company without questions"
           body: "Think of someone more private than you. Suggest something side by side, such as a drive, a film or an errand, and leave the subject of feelings to them. For some people this is exactly what closeness looks like."
-          goal: { title: "Keep someone quiet company", category: social, perWeek: 1 }
+          goal: { title: "Spend quiet time beside someone", category: social, perWeek: 1 }
       - id: middle
         from: 2.9
         label: "Opens up by degrees"
@@ -111,7 +111,7 @@ scales:
           goal: { title: "Share a problem before it is solved", category: social, perWeek: 1 }
       - id: high
         from: 4.4
-        label: "Relies mostly on self"
+        label: "Prefers to manage alone"
         meaning: "You feel safest handling things alone, with some space between you and others."
         motifs: [heron, boat]
         insight:
@@ -390,7 +390,7 @@ scales:
         action:
           title: "Invite the harder comment"
           body: "Use your steadiness to get feedback that others never hear. Ask someone whose judgement you rate, ‘What would you change first if this were yours?’ Try their suggestion once before you decide whether you agree."
-          goal: { title: "Ask what they would change first", category: career, perWeek: 1 }
+          goal: { title: "Ask for one frank piece of feedback", category: career, perWeek: 1 }
       - id: middle
         from: 3
         label: "Minds a mentor’s opinion"
@@ -409,7 +409,7 @@ scales:
         meaning: "The regard of someone you look up to feels precious and easily lost."
         motifs: [lantern, stepping-stones]
         insight:
-          title: "‘Have you got a minute?’"
+          title: "‘Could we have a word?’"
           body: "Five words from the right person and you have already listed everything you might have done wrong. It turns out to be about the rota. You probably prepare more than anyone, and then credit the preparation for their good opinion, so it never quite feels like yours to keep."
         action:
           title: "Compare the dread with the day"
@@ -432,7 +432,7 @@ scales:
         action:
           title: "Bring your best guess along"
           body: "Next time you go for advice, open with what you would do if they were away. You still get the benefit of their experience, and you both find out how much of it you have already absorbed."
-          goal: { title: "Offer my own answer when I ask", category: growth, perWeek: 2 }
+          goal: { title: "Bring my best guess when I seek advice", category: growth, perWeek: 2 }
       - id: middle
         from: 3
         label: "Asks once truly stuck"
@@ -451,12 +451,12 @@ scales:
         meaning: "You show mentors finished results and keep your uncertainty to yourself."
         motifs: [heron, cairn]
         insight:
-          title: "Nod now, look it up later"
-          body: "You say that it all makes sense, then spend the evening teaching yourself. You have become very resourceful like this. The catch is that people give their time, and often their opportunities, to those whose hopes and difficulties they know something about."
+          title: "They only see the finished thing"
+          body: "The false starts and the evenings of teaching yourself stay out of sight, so you look like someone who needs nothing. Being left alone may suit you very well. People do tend to give their time, and often their opportunities, to those whose hopes and difficulties they know something about."
         action:
           title: "Ask about their experience"
           body: "There is a way to get guidance that reveals very little. Ask someone further along how they handled a thing when they were new to it. They do the talking, and you take home whatever is useful."
-          goal: { title: "Ask someone how they learned it", category: growth, perWeek: 1 }
+          goal: { title: "Ask someone how they learned a skill", category: growth, perWeek: 1 }
 
 items:
   - { scale: friend-avoidance, prompt: "With a friend…", text: "I steer the conversation elsewhere when it turns to how I really am." }
@@ -481,7 +481,7 @@ items:
   - { scale: partner-anxiety, prompt: "With a partner, whether present, past or imagined…", text: "A slow reply sets me wondering whether their feelings have changed." }
   - { scale: partner-avoidance, prompt: "With a partner, whether present, past or imagined…", text: "I like our plans and routines to become woven together.", reverse: true }
   - { scale: partner-anxiety, prompt: "With a partner, whether present, past or imagined…", text: "Even a small quarrel feels as if it could be the end." }
-  - { scale: partner-avoidance, prompt: "With a partner, whether present, past or imagined…", text: "After a very tender moment, I find a reason to pull back." }
+  - { scale: partner-avoidance, prompt: "With a partner, whether present, past or imagined…", text: "When the mood turns tender, I make a joke or find something to do." }
   - { scale: partner-anxiety, prompt: "With a partner, whether present, past or imagined…", text: "When they are quiet, I assume it is about their day rather than about us.", reverse: true }
   - { scale: partner-avoidance, prompt: "With a partner, whether present, past or imagined…", text: "It is a relief to let them see the parts of me that embarrass me.", reverse: true }
   - { scale: partner-anxiety, prompt: "With a partner, whether present, past or imagined…", text: "Soon after they reassure me, my doubts come back." }
@@ -492,6 +492,6 @@ items:
   - { scale: mentor-anxiety, prompt: "With someone who guides me, such as a teacher or manager…", text: "When they praise someone else, I worry that I have slipped in their eyes." }
   - { scale: mentor-avoidance, prompt: "With someone who guides me, such as a teacher or manager…", text: "I become guarded if they take an interest in how I am coping." }
   - { scale: mentor-anxiety, prompt: "With someone who guides me, such as a teacher or manager…", text: "They can correct me and I still feel they are on my side.", reverse: true }
-  - { scale: mentor-avoidance, prompt: "With someone who guides me, such as a teacher or manager…", text: "I like talking a decision over with them before I make it.", reverse: true }
+  - { scale: mentor-avoidance, prompt: "With someone who guides me, such as a teacher or manager…", text: "I am happy to show them something that is still half finished.", reverse: true }
   - { scale: mentor-anxiety, prompt: "With someone who guides me, such as a teacher or manager…", text: "If I hear nothing from them, I assume they are disappointed in me." }
   - { scale: mentor-avoidance, prompt: "With someone who guides me, such as a teacher or manager…", text: "I turn down their help even when I could use it." }
