@@ -175,7 +175,7 @@ scales:
     bands:
       - id: low
         from: 1
-        label: "Left with the whole list"
+        label: "Little help from a partner"
         meaning: "Your jobs stay yours, however much else you are dealing with."
         motifs: [cabin, windmill]
         insight:
@@ -260,7 +260,7 @@ scales:
     bands:
       - id: low
         from: 1
-        label: "Left to guess their stress"
+        label: "Guessing at a partner’s stress"
         meaning: "Your partner seldom tells you what is weighing on them."
         motifs: [heron, lantern]
         insight:
@@ -272,7 +272,7 @@ scales:
           goal: { title: "Give half an hour to my own interests", category: mind, perWeek: 2 }
       - id: middle
         from: 2.6
-        label: "Hears their worries late"
+        label: "Hears a partner’s worries late"
         meaning: "Your partner does open up, often after carrying something for a while."
         motifs: [jetty, bridge]
         insight:
@@ -285,7 +285,7 @@ scales:
           confronts: true
       - id: high
         from: 4
-        label: "Told when they are struggling"
+        label: "A partner who shares worries"
         meaning: "Your partner is open with you about their stress and their needs."
         motifs: [birds, campfire]
         insight:
@@ -312,7 +312,7 @@ scales:
         action:
           title: "Find out what holds you back"
           body: "Next time you hang back, ask yourself whether you feel awkward, empty or wary. If it is awkward, just sitting nearby counts as comfort. Empty calls for rest. Wary is worth confiding to someone outside the relationship."
-          goal: { title: "Notice what I feel around stress", category: mind, perWeek: 2 }
+          goal: { title: "Notice why I hold back from comforting", category: mind, perWeek: 2 }
       - id: middle
         from: 3
         label: "Comforts, up to a point"
@@ -362,7 +362,7 @@ scales:
         motifs: [windmill, bridge]
         insight:
           title: "‘Shout if you need anything’"
-          body: "You mean it, and when they shout, you come. The difficulty is that overloaded people are bad at working out what they need, so a general offer tends to get ‘No, it’s fine.’ By the time it is plainly not fine, the worst may be over."
+          body: "You mean it, and when they ask, you come. The difficulty is that overloaded people are bad at working out what they need, so a general offer tends to get ‘No, it’s fine.’ By the time it is plainly not fine, the worst may be over."
         action:
           title: "Look at the week together"
           body: "Ask your partner at the weekend which day ahead looks heaviest, and propose something definite for it: ‘I’ll sort dinner on Wednesday.’ Mention your own worst day too, so that the favour can run both ways."
@@ -388,7 +388,7 @@ scales:
     bands:
       - id: low
         from: 1
-        label: "Patient with their stress"
+        label: "Patient with a stressed partner"
         meaning: "You seldom make your partner feel foolish or burdensome for struggling."
         motifs: [jetty, swans]
         insight:
@@ -400,7 +400,7 @@ scales:
           goal: { title: "Let off steam in a way I enjoy", category: body, perWeek: 2 }
       - id: middle
         from: 1.9
-        label: "Patience frays on repeats"
+        label: "Patience sometimes frays"
         meaning: "When you are tired or have heard it before, your impatience can show."
         motifs: [reeds, waterfall]
         insight:
@@ -412,7 +412,7 @@ scales:
           goal: { title: "Ask for a breather before listening", category: love, perWeek: 1 }
           confronts: true
       - id: high
-        from: 3
+        from: 3.3
         label: "Little patience left"
         meaning: "Your partner’s stress often brings out sharpness or withdrawal in you."
         motifs: [cabin, stepping-stones]
@@ -461,8 +461,8 @@ scales:
         meaning: "You plan, share out and recover from common troubles as a pair."
         motifs: [boat, swans]
         insight:
-          title: "Your disasters become your stories"
-          body: "The flooded kitchen and the missed flight have turned into things that you tell at dinner, each doing your own part. Having come through before, you meet the next problem with some confidence. Capable pairs can look so self-sufficient that nobody thinks to offer them help."
+          title: "One rings round, one finds the paperwork"
+          body: "When the car fails or the rent goes up, you each find your part with hardly a word, and someone remembers to make tea. Having come through before, you meet the next problem with some confidence. Capable pairs can look so self-sufficient that nobody thinks to offer them help."
         action:
           title: "Let a third person in"
           body: "Mention one current pressure to a friend or relative, and accept whatever they offer, even if it is only soup. Some troubles are too long for two people, and it helps to have others already in the picture."
@@ -471,7 +471,7 @@ scales:
 items:
   - { scale: own-signals, prompt: "When I am under stress…", text: "I say so before my partner has to work it out." }
   - { scale: partner-comfort, prompt: "When I am under stress…", text: "My partner stops what they are doing to hear about it." }
-  - { scale: partner-help, prompt: "When I am under stress…", text: "An errand of mine gets done by my partner without my asking." }
+  - { scale: partner-help, prompt: "When I am under stress…", text: "My partner takes an errand off my hands without being asked." }
   - { scale: partner-negative, prompt: "When I am under stress…", text: "My partner makes me feel silly for being bothered." }
   - { scale: own-signals, prompt: "When I am under stress…", text: "I put on a brave face for my partner.", reverse: true }
   - { scale: partner-help, prompt: "When I am under stress…", text: "My partner rearranges their own plans to buy me some time." }
