@@ -186,7 +186,7 @@ scales:
           body: "Privately, go through one day imagining that you have decided to stay, and another imagining that you have decided to go. Act on neither. Just notice where the relief is, where the grief is, and what you would need in each case."
           goal: { title: "Quiet time to think about my future", category: growth, perWeek: 1 }
       - id: middle
-        from: 3.25
+        from: 3
         label: "Committed, with questions"
         meaning: "You mostly see a future together, with some things still to be settled."
         motifs: [stepping-stones, bridge]
@@ -208,8 +208,8 @@ scales:
           body: "A bad week does not reopen the question for you. That frees you to plant slow things, such as savings, gardens and friendships with each other’s families. Loyalty this strong is best spent where it is returned, and it never obliges you to put up with being mistreated."
         action:
           title: "Bring your reasons up to date"
-          body: "You chose this person on the evidence of some time ago. Think back over the past seven days and look for something that would make you choose them now. It keeps commitment a living decision, with your eyes open."
-          goal: { title: "Reflect on what I value in us now", category: love, perWeek: 1 }
+          body: "You chose this person on the evidence of some time ago. Think back over the past seven days as if you were choosing now, and count what troubled you as honestly as what made you glad. It keeps commitment a living decision, made with your eyes open."
+          goal: { title: "Look honestly at our week together", category: love, perWeek: 1 }
 
   - key: intimacy
     name: "Intimacy"
@@ -273,9 +273,9 @@ scales:
           body: "With a friend or counsellor of your own, go through one doubt in two parts: what you have seen for yourself, and what you have filled in. You may find less than you feared, or that your judgement deserves more credit."
           goal: { title: "Think a doubt through with a friend", category: mind, perWeek: 1 }
       - id: middle
-        from: 3.25
-        label: "Trusts a partner, mostly"
-        meaning: "You rely on your partner in most things, with an area or two of doubt."
+        from: 3
+        label: "Trusts a partner, with doubts"
+        meaning: "You rely on your partner in some things, and feel less sure about others."
         motifs: [cairn, bridge]
         insight:
           title: "You know which promises to discount"
@@ -360,8 +360,8 @@ scales:
           goal: { title: "Share my news with a good listener", category: social, perWeek: 2 }
       - id: middle
         from: 2.75
-        label: "Heard some of the time"
-        meaning: "Your partner often understands you, and sometimes misses what you were really saying."
+        label: "Partly understood by a partner"
+        meaning: "Your partner understands you at times, and at others misses what you were really saying."
         motifs: [bridge, heron]
         insight:
           title: "Right answer, wrong question"
@@ -401,11 +401,11 @@ scales:
         action:
           title: "Agree on a way to stop"
           body: "At a peaceful time, propose a word that either of you can use to halt a row for half an hour. Spend the break apart, doing something calming, and come back to one subject only. If that proves impossible, a couples counsellor can help."
-          goal: { title: "Use our agreed pause in a row", category: love, perWeek: 1 }
+          goal: { title: "Pause a tense talk before it is a row", category: love, perWeek: 1 }
           confronts: true
       - id: middle
         from: 2.75
-        label: "Gets there after a wobble"
+        label: "Makes up after a bumpy row"
         meaning: "You usually make up, though the way there is bumpy and some issues return."
         motifs: [reeds, bridge]
         insight:
@@ -463,7 +463,7 @@ scales:
           confronts: true
       - id: high
         from: 3.5
-        label: "Often left knocking"
+        label: "Often met with silence"
         meaning: "Your attempts to discuss problems regularly meet silence, and you try harder."
         motifs: [lantern, jetty]
         insight:
@@ -538,7 +538,7 @@ items:
   - { scale: partner-pursues, text: "I find something to be busy with when my partner wants a serious talk." }
   - { scale: responsiveness, text: "When I explain how I feel, my partner grasps what I mean." }
   - { scale: self-pursues, text: "I repeat a complaint because my partner keeps dodging it." }
-  - { scale: safety, text: "My partner controls my life through threats, checking on me or keeping me from people or money.", reverse: true, support: { topic: partner-fear, answers: [2, 3, 4, 5] } }
+  - { scale: safety, text: "My partner tries to control where I go, who I see or my access to money.", reverse: true, support: { topic: partner-fear, answers: [2, 3, 4, 5] } }
   - { scale: commitment, text: "I think about how I would go about leaving.", reverse: true }
   - { scale: constructive, text: "A row about one thing spreads into a list of old grievances.", reverse: true }
   - { scale: satisfaction, text: "I find myself feeling lucky to be in this relationship." }
@@ -558,4 +558,4 @@ items:
   - { scale: intimacy, text: "We have conversations that leave me feeling nearer to my partner." }
   - { scale: commitment, text: "Even in a bad week, this is the relationship I want." }
   - { scale: passion, text: "I look forward to being physically close, in whatever way suits us." }
-  - { scale: satisfaction, text: "We have fun together." }
+  - { scale: satisfaction, text: "A free day with just the two of us feels like a treat." }
