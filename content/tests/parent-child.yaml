@@ -45,7 +45,7 @@ scales:
     bands:
       - id: low
         from: 1
-        label: "Missing their closeness"
+        label: "Missing closeness to your child"
         meaning: "Warm, easy moments with your child are scarce at present."
         motifs: [lantern, bridge]
         insight:
@@ -74,7 +74,7 @@ scales:
         motifs: [swans, campfire]
         insight:
           title: "A language of your own"
-          body: "One word or one look can set you both off, and nobody else knows why. It may also be you who gets the tears after they have behaved beautifully elsewhere all day. Children often save their worst for the place where they feel safest."
+          body: "One word or one look can set you both off, and nobody else knows why. It may also be you who gets the tears after they have behaved beautifully elsewhere all day. Some children hold a hard day in until they are back with someone they trust."
         action:
           title: "Tell them a story about themselves"
           body: "Share a memory of your child that you treasure, from years ago or last Thursday, with all the details. Even those who groan tend to ask for it again. It shows them that you carry them around with you."
@@ -174,7 +174,7 @@ scales:
     bands:
       - id: low
         from: 1
-        label: "Hard to get them talking"
+        label: "Hard to get your child talking"
         meaning: "You are often left guessing what your child thinks and feels."
         motifs: [stepping-stones, lantern]
         insight:
@@ -186,7 +186,7 @@ scales:
           goal: { title: "Tell my child a bit of my day", category: love, perWeek: 4 }
       - id: middle
         from: 2.75
-        label: "Hears the everyday news"
+        label: "Everyday chat with your child"
         meaning: "Ordinary chat flows, and the harder subjects come out slowly or in pieces."
         motifs: [bridge, birds]
         insight:
@@ -222,14 +222,14 @@ scales:
         motifs: [path, lantern]
         insight:
           title: "‘In a minute’ becomes bedtime"
-          body: "Work, living arrangements or sheer tiredness take the hours, and you discover that the favourite thing you knew about was replaced months ago. Much of what keeps you away may be done for their sake. Happily, children judge more by whether you come back regularly than by how long you stay."
+          body: "Work, living arrangements or sheer tiredness take the hours, and you discover that the favourite thing you knew about was replaced months ago. Much of what keeps you away may be done for their sake. Happily, even a short time together can mean a lot when a child can count on it."
         action:
           title: "Book one slot you can keep"
           body: "Find twenty minutes in the week that nothing else can claim, in person or on a call. Tell your child when it is and let them decide what happens. Keep it modest enough that you never have to cancel."
           goal: { title: "Keep a weekly date with my child", category: love, perWeek: 1 }
       - id: middle
         from: 2.75
-        label: "There, but often juggling"
+        label: "Juggling time with your child"
         meaning: "You are around for a lot, though your attention is frequently divided."
         motifs: [windmill, bridge]
         insight:
@@ -327,7 +327,7 @@ scales:
           goal: { title: "Leave one job to my child", category: love, perWeek: 3 }
       - id: high
         from: 4.25
-        label: "Enjoys watching them grow"
+        label: "Enjoys your child’s independence"
         meaning: "You take real pleasure in your child having a mind and a life of their own."
         motifs: [birds, balloon]
         insight:
@@ -346,7 +346,7 @@ scales:
     bands:
       - id: low
         from: 1
-        label: "Parenting feels like a slog"
+        label: "Parenting feels heavy just now"
         meaning: "There is much more duty than pleasure in parenting for you just now."
         motifs: [cabin, lantern]
         insight:
@@ -449,7 +449,7 @@ items:
   - { scale: communication, text: "My child can own up to me about a mistake." }
   - { scale: backup, text: "There is an adult I can be honest with about my worst parenting days." }
   - { scale: dependence, text: "My child settles happily into things without me there.", reverse: true }
-  - { scale: limits, text: "I can stay firm and calm while my child is cross with me." }
+  - { scale: limits, text: "I can keep to a decision while my child is cross with me." }
   - { scale: enjoyment, text: "Something about my child makes me smile on most days." }
   - { scale: autonomy, text: "I gladly hand over new responsibilities as my child becomes ready." }
   - { scale: conflict, text: "A bad mood between us can spoil a whole day." }
