@@ -56,7 +56,7 @@ scales:
         action:
           title: "Find what is keeping you well"
           body: "Think of the habit you would drop first in a frantic month: the swim, the proper lunch, the call with a friend. It may be doing more for you than you realise. Give it a fixed slot now, while that is easy."
-          goal: { title: "Keep my recharging slot", category: body, perWeek: 2 }
+          goal: { title: "Make time for a habit that recharges me", category: body, perWeek: 2 }
       - id: middle
         from: 2.4
         label: "Some wear from work"
@@ -64,7 +64,7 @@ scales:
         motifs: [reeds, path]
         insight:
           title: "The extras go first"
-          body: "The job still gets done, so from outside nothing has changed. What slips is everything around it: cooking properly, answering friends, the hobby you keep meaning to return to. Those small losses are worth noticing, because at this stage small changes can reverse them."
+          body: "The job still gets done, so from outside nothing has changed. What slips is everything around it: cooking properly, answering friends, the hobby you keep meaning to return to. Those small losses are worth noticing, because they are easiest to win back early."
         action:
           title: "Win back one evening"
           body: "Choose an evening, or whichever hours follow your shift, and plan something you used to enjoy before things got busy. Put work messages out of reach until the next day. If you can, involve someone else, since shared plans are harder to cancel."
@@ -118,11 +118,11 @@ scales:
         meaning: "You have enough energy for the essentials, with spells when little is left over."
         motifs: [reeds, jetty]
         insight:
-          title: "Good days pay for the rest"
+          title: "A good day can cost you the next"
           body: "On a day when you feel fresh, it is tempting to catch up on everything at once. Then the next day is flat and you wonder what happened. Uneven energy can follow this rhythm, with each burst borrowing from tomorrow."
         action:
           title: "Stop with a little left"
-          body: "Next time you have a good day, finish one chore earlier than you could. Sit down while you still feel capable of more, and go to bed at your usual time. See whether the following morning treats you differently."
+          body: "Next time you have a good day, leave the last chore on your list undone. Sit down while you still feel capable of more, and go to bed at your usual time. See whether the following morning treats you differently."
           goal: { title: "Stop before I am spent", category: body, perWeek: 3 }
       - id: high
         from: 3.75
@@ -299,7 +299,7 @@ scales:
         motifs: [lighthouse, stepping-stones]
         insight:
           title: "Tired minds drop things"
-          body: "Reading a line four times or losing a familiar word can be frightening if you are used to being capable. Long strain and poor sleep commonly do this, and it often eases as they do. Mention it to a doctor if it persists or is getting worse."
+          body: "Reading a line four times or losing a familiar word can be frightening if you are used to being capable. Long strain and poor sleep commonly do this, and it often eases as they do. See a doctor if it persists or is getting worse, and urgently if it came on suddenly."
         action:
           title: "Let paper do the remembering"
           body: "Begin the day by putting just three tasks on a card, and keep it where you can see it. Do them one at a time. If a slip could hurt someone, as with driving or machinery, stop when you feel foggy and ask for cover or a second check."
@@ -651,12 +651,12 @@ scales:
 items:
   - { scale: general-exhaustion, text: "A full night in bed leaves me as tired as before." }
   - { scale: detachment, text: "I care how my work turns out.", reverse: true }
-  - { scale: work-exhaustion, text: "After work, making a meal or holding a conversation is beyond me." }
+  - { scale: work-exhaustion, text: "After work, even making a simple meal feels beyond me." }
   - { scale: foggy-thinking, text: "I go over simple work instructions several times before they sink in." }
-  - { scale: people-fatigue, text: "My heart sinks when the people my work is for need something more." }
+  - { scale: people-fatigue, text: "My heart sinks at one more request from the people my work is for." }
   - { scale: frayed-emotions, text: "A minor hitch at work brings me close to tears or shouting." }
   - { scale: general-exhaustion, text: "Small chores at home feel like a huge effort." }
-  - { scale: work-exhaustion, text: "My days off go on recovering from my job." }
+  - { scale: work-exhaustion, text: "I spend my days off recovering from my job." }
   - { scale: detachment, text: "When I see something at work that needs fixing, I think, ‘Why bother?’" }
   - { scale: people-fatigue, text: "I have plenty of patience for the people my work is for.", reverse: true }
   - { scale: foggy-thinking, text: "Halfway through a task, I lose track of what I was doing." }
@@ -666,9 +666,9 @@ items:
   - { scale: people-fatigue, text: "I put off replying to people who need my work, because I can’t face them." }
   - { scale: detachment, text: "Good news about my work leaves me cold." }
   - { scale: frayed-emotions, text: "I can laugh off the small annoyances of a working day.", reverse: true }
-  - { scale: foggy-thinking, text: "The words and facts I need for my job come to me easily.", reverse: true }
+  - { scale: foggy-thinking, text: "The facts I need for my job come to mind easily.", reverse: true }
   - { scale: general-exhaustion, text: "I drop plans I would enjoy because I have no energy for them." }
-  - { scale: people-fatigue, text: "Being pleasant to the people my work is for takes all my effort." }
+  - { scale: people-fatigue, text: "It takes all my effort to be pleasant to the people my work is for." }
   - { scale: work-exhaustion, text: "One evening is enough for me to recover from a day’s work.", reverse: true }
   - { scale: foggy-thinking, text: "Even easy work decisions make my mind go blank." }
   - { scale: detachment, text: "I have to fake the interest I show in my work." }
@@ -698,6 +698,6 @@ items:
   - { scale: manager-support, text: "Whoever I answer to makes sure I have what the job needs." }
   - { scale: control, text: "On an off day, I am free to switch to lighter tasks." }
   - { scale: role-clarity, text: "I get mixed messages about what my job involves.", reverse: true }
-  - { scale: friction, text: "I am mocked, blamed unfairly or frozen out in the course of my work." }
+  - { scale: friction, text: "Someone I deal with at work takes their temper out on me." }
   - { scale: change, text: "My view counts in plans for the future of my work." }
   - { scale: peer-support, text: "A workmate asks how I am getting on, and means it." }
