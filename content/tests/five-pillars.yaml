@@ -20,7 +20,7 @@ answers:
 evidence:
   level: research-based
   model: "Five-part model of wellbeing · Butler & Kern, 2016"
-  measures: "Five ingredients of a life that is going well, with hard feelings and physical health shown beside them."
+  measures: "Five ingredients of a life that is going well, with difficult feelings and physical health shown beside them."
   origin: "We wrote these questions ourselves, following Martin Seligman’s five-part account of wellbeing and the research that set out to measure it."
   licence: "The questions are Tarn’s own. No published questionnaire is reproduced."
   reliability: "Not measured for these questions."
@@ -37,7 +37,7 @@ evidence:
 scales:
   - key: total
     name: "Overall wellbeing"
-    description: "The five pillars taken together. Hard feelings and physical health are shown separately."
+    description: "The five pillars taken together. Difficult feelings and physical health are shown separately."
     direction: higher-better
     parts: [good-feelings, absorption, relationships, meaning, progress]
     bands:
@@ -73,7 +73,7 @@ scales:
         motifs: [tree, path]
         insight:
           title: "What ‘fine, thanks’ is made of"
-          body: "When people ask, you say you’re fine, and it’s true. Some days had real warmth or satisfaction in them, while others left no trace at all. The difference is often something quite small, like who you saw or whether you got outside."
+          body: "When people ask, you probably say you’re fine, and that covers a lot. Some days had real warmth or satisfaction in them, while others left no trace at all. The difference is often something quite small, like who you saw or whether you got outside."
         action:
           title: "Copy your best day"
           body: "Scroll through last month’s photos or calendar until you find the day you would most like again. Work out its key ingredient, whether a person, a place or an unhurried hour, and put a small serving of that into the coming week."
@@ -110,7 +110,7 @@ scales:
           goal: { title: "Try a small thing I used to enjoy", category: mind, perWeek: 3 }
       - id: middle
         from: 2.8
-        label: "Sunny intervals"
+        label: "Some bright moments"
         meaning: "Good feelings visit you fairly regularly, with plainer stretches in between."
         motifs: [birds, jetty]
         insight:
@@ -131,7 +131,7 @@ scales:
         action:
           title: "Enjoy it a second time"
           body: "Tell someone about the best bit of your day, with enough detail that they can picture it. Then ask for theirs, and follow up with a real question. Each of you gets to have the moment again."
-          goal: { title: "Swap the best bit of the day", category: social, perWeek: 3 }
+          goal: { title: "Tell someone the best bit of my day", category: social, perWeek: 3 }
 
   - key: absorption
     name: "Absorption"
@@ -173,7 +173,7 @@ scales:
         action:
           title: "Leave a thread to pull"
           body: "When you have to stop something absorbing, stop in the middle and jot down your very next move. Then stand, stretch and have some water. It’s easier to come away on time when you know how to get straight back in."
-          goal: { title: "End a session with my next step", category: growth, perWeek: 3 }
+          goal: { title: "Note my next step before I stop a task", category: growth, perWeek: 3 }
 
   - key: relationships
     name: "Connection"
@@ -194,7 +194,7 @@ scales:
           goal: { title: "Make one small, friendly contact", category: social, perWeek: 3 }
       - id: middle
         from: 2.8
-        label: "Close in snatches"
+        label: "Moments of closeness"
         meaning: "You have had some real closeness this month, though it comes and goes."
         motifs: [bridge, birds]
         insight:
@@ -302,7 +302,7 @@ scales:
           goal: { title: "Celebrate something I finished", category: growth, perWeek: 1 }
 
   - key: hard-feelings
-    name: "Hard feelings"
+    name: "Difficult feelings"
     description: "How often worry, sadness or irritation took hold. These can sit alongside good feelings, so they are not part of the total."
     direction: higher-worse
     bands:
@@ -321,7 +321,7 @@ scales:
       - id: middle
         from: 2.3
         label: "Some heavy days"
-        meaning: "Hard feelings have taken over at times this month, and eased at others."
+        meaning: "Difficult feelings have taken over at times this month, and eased at others."
         motifs: [reeds, jetty]
         insight:
           title: "Bad patches keep a timetable"
@@ -371,7 +371,7 @@ scales:
         action:
           title: "Keep one good hour for yourself"
           body: "Notice when in the day you usually feel best. Twice this week, spend part of that time on something your body likes, such as a stroll, a stretch or a proper breakfast, and let a chore take the tired slot."
-          goal: { title: "Give my body some of my best hour", category: body, perWeek: 2 }
+          goal: { title: "Look after my body when I feel freshest", category: body, perWeek: 2 }
       - id: high
         from: 3.9
         label: "Rested and able"
@@ -383,14 +383,14 @@ scales:
         action:
           title: "Design the busy-week version"
           body: "Decide which habit does most to keep you feeling well, then work out its smallest form: a ten-minute walk, say, or lights out by a set time. Practise that on your fullest days, so it’s ready when life speeds up."
-          goal: { title: "Keep my key habit on a busy day", category: body, perWeek: 2 }
+          goal: { title: "Keep one healthy habit on a busy day", category: body, perWeek: 2 }
 
 items:
-  - { scale: good-feelings, text: "Something made me laugh or grin without trying." }
+  - { scale: good-feelings, text: "Something made me laugh out loud." }
   - { scale: absorption, text: "I got so interested in something that I was sorry to stop." }
   - { scale: relationships, text: "I came away from a conversation feeling closer to someone." }
   - { scale: health, text: "I had enough physical energy for what I wanted to do." }
-  - { scale: meaning, text: "I ended a day feeling that it had been worth spending that way." }
+  - { scale: meaning, text: "I went to bed feeling that the day had been well spent." }
   - { scale: hard-feelings, text: "A worry followed me around for hours." }
   - { scale: progress, text: "I looked at something I had done and felt pleased with it." }
   - { scale: relationships, text: "Someone showed that they cared how I was doing." }
