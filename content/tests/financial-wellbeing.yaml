@@ -100,7 +100,7 @@ scales:
         motifs: [cabin, stepping-stones]
         insight:
           title: "Why the envelope stays shut"
-          body: "When there is too little to go round, looking at the balance can feel like volunteering for bad news. Avoiding it is a very human way to get through the day. Sadly the dread stays, and an unknown figure is usually harder to live with than a known one."
+          body: "When there is too little to go round, looking at the balance can feel like volunteering for bad news. Avoiding it is a very human way to get through the day. The dread stays, though, and an unknown figure is usually harder to live with than a known one."
         action:
           title: "Put the essentials at the front"
           body: "Open your bills with a friend beside you, if that helps. Sort them by what would happen if they went unpaid, with home, heating and food ahead of whoever shouts loudest. A free debt adviser can check the order, and many providers have hardship plans if you ask."
@@ -127,7 +127,7 @@ scales:
           body: "You pay for the shopping without first working out what else is due. With things running this smoothly, there is little to make you look closely, so a price rise or a forgotten subscription can ride along unnoticed for years."
         action:
           title: "Interview one regular payment"
-          body: "Scroll to any payment that leaves your account automatically and ask whether you would sign up for it today, at today’s price. If so, enjoy it with a clear mind. If you hesitate, cancel it or look for a better deal."
+          body: "Scroll to any payment that leaves your account automatically and ask whether you would sign up for it today, at today’s price. If so, enjoy it with a clear mind. If you hesitate, look for a better deal or cancel it. Take advice before stopping insurance or a pension."
           goal: { title: "Review one regular payment", category: growth, perWeek: 1 }
 
   - key: cushion
@@ -261,11 +261,11 @@ items:
   - { scale: cushion, text: "If my phone or fridge broke tomorrow, I could replace it without borrowing." }
   - { scale: freedom, text: "I can say yes to a meal out without doing sums first." }
   - { scale: future, text: "Year by year, I am getting closer to where I want to be with money." }
-  - { scale: everyday-costs, text: "I need to borrow or go without to cover basics such as food.", reverse: true }
+  - { scale: everyday-costs, text: "I run short of money for basics such as food.", reverse: true }
   - { scale: freedom, text: "Cost keeps me from the hobbies or outings I would most like.", reverse: true }
   - { scale: cushion, text: "A fortnight’s delay in my income would put me in difficulty.", reverse: true }
   - { scale: future, text: "Today’s costs leave nothing for my longer-term plans.", reverse: true }
   - { scale: everyday-costs, text: "I feel calm when I check how much I have for the week." }
   - { scale: cushion, text: "I have enough put by to live on for a few months." }
-  - { scale: future, text: "If I carry on as I am, I expect to have enough in later life." }
-  - { scale: freedom, text: "I can afford to pick the option I prefer over the cheapest one." }
+  - { scale: future, text: "If I carry on as I am, I expect to have enough ten years from now." }
+  - { scale: freedom, text: "When I shop, I can afford to look beyond the cheapest option." }
