@@ -74,7 +74,7 @@ scales:
         action:
           title: "Let feedback cool overnight"
           body: "When a remark stings, say ‘Thanks, let me think about that’ and leave it there. The next day, restate it as a plain note about the task, with nothing in it about you. Use whatever is left, and let the tone go."
-          goal: { title: "Revisit a comment a day later", category: mind, perWeek: 1 }
+          goal: { title: "Leave criticism a day before I weigh it", category: mind, perWeek: 1 }
 
   - key: certainty
     name: "Knowing what is coming"
@@ -116,7 +116,7 @@ scales:
         action:
           title: "Ask for the headline"
           body: "When you get a vague invitation or instruction, reply with one friendly question: ‘Of course. What is it about, so I can come prepared?’ Most senders were only being brief. Ask once, then turn to a task that takes your full attention."
-          goal: { title: "Ask instead of guessing", category: mind, perWeek: 2 }
+          goal: { title: "Ask what a vague message means", category: mind, perWeek: 2 }
 
   - key: choice
     name: "Having a choice"
@@ -137,7 +137,7 @@ scales:
           goal: { title: "Say which option I prefer", category: social, perWeek: 2 }
       - id: middle
         from: 2.75
-        label: "Wants a say in the how"
+        label: "Wants a say in the method"
         meaning: "You accept direction readily enough, as long as some choices remain yours."
         motifs: [bridge, path]
         insight:
@@ -153,8 +153,8 @@ scales:
         meaning: "Being trusted to choose brings out your best, and close supervision wears on you."
         motifs: [birds, boat]
         insight:
-          title: "You were about to, until they asked"
-          body: "A task you were happy to do can go sour the moment someone tells you to do it. Ownership is a large part of your enjoyment. Left alone, you often give more than was asked, which is exactly what an anxious supervisor never gets to find out."
+          title: "‘Over to you’ is your favourite brief"
+          body: "Handed a problem and a date, you are off. Handed the same problem with twelve steps attached, you can barely begin. Ownership is a large part of your enjoyment. Left alone, you often give more than was asked, which is exactly what an anxious supervisor never gets to find out."
         action:
           title: "Report before they check"
           body: "People tend to hover when they cannot see what is happening. Get ahead of them with three short lines on what is done, what is next and what might slip. You choose the moment and the wording, and they have less reason to look over your shoulder."
