@@ -7,7 +7,7 @@ access: premium
 icon: battery-charging
 minutes: 5
 scoring: mean
-lead: top
+lead: standout
 purpose: "What keeps you working, how engaged you feel, and whether your job gives your motivation what it needs."
 audience: "Anyone in paid work, whether employed or self-employed."
 instructions: "Think of your main job as it has been over the last few months. Most people work for several reasons at once, and none of them is a wrong answer. If you work alone, count clients and others in your trade as the people you work with."
@@ -75,7 +75,7 @@ scales:
         motifs: [waterfall, wildflowers]
         insight:
           title: "Slightly amazed that this is a job"
-          body: "You read about your subject when nobody requires it, and a knotty task can brighten your morning. This kind of fuel tends to renew itself. It can also make you a poor negotiator, since it feels odd to charge properly for something you like so much."
+          body: "You read about your subject when nobody requires it, and a knotty task can brighten your morning. This kind of fuel tends to renew itself. It can also make money awkward to discuss, since it feels odd to charge properly for something you like so much."
         action:
           title: "Keep a patch for play"
           body: "Enjoyment can get buried as targets and responsibilities pile on top of it. Reserve half an hour to explore some corner of your work with no result promised to anyone. Follow whatever is interesting, the way you did when you first started."
@@ -108,9 +108,9 @@ scales:
           title: "The real work and the rest"
           body: "You may privately divide your job in two: what you came to do, and what has grown up around it. A week feels good or bad largely according to the proportions. Some of the surrounding chores do serve the real work, by a route that nobody has pointed out."
         action:
-          title: "Ask a chore what it is for"
-          body: "Take a task you resent and add the words ‘so that’ to it, again and again, until you reach something you care about. If you get there, remember the chain next time. If you never do, you have a good case for proposing to drop it."
-          goal: { title: "Link one chore to its purpose", category: career, perWeek: 1 }
+          title: "Shift the proportions a little"
+          body: "Estimate how many hours last week went on the part of the job that you believe in. This week, try for one more. You might offer to take an extra case of that kind, or trim a routine report to make the room."
+          goal: { title: "Add an hour of work I believe in", category: career, perWeek: 1 }
       - id: high
         from: 5.8
         label: "Works from conviction"
@@ -239,7 +239,7 @@ scales:
         action:
           title: "Work out your exchange rate"
           body: "Put a pair of choices to yourself: a tenth more pay or a free afternoon, a bonus or a shorter journey. Try a new pair each week and keep your answers. When a real offer comes, you will know what the money has to outweigh."
-          goal: { title: "Weigh pay against one other good", category: career, perWeek: 1 }
+          goal: { title: "Weigh more pay against what it costs me", category: career, perWeek: 1 }
       - id: high
         from: 5.3
         label: "Works for a solid living"
@@ -294,7 +294,7 @@ scales:
         action:
           title: "Open one small window"
           body: "You need no grand plan, and this is no time to force a leap. Spend fifteen minutes on something that points outward: a chat with a former colleague, a look at a course, one line added to your CV. The aim is only to feel an effort lead somewhere again."
-          goal: { title: "Give my options fifteen minutes", category: career, perWeek: 1 }
+          goal: { title: "Explore other work for fifteen minutes", category: career, perWeek: 1 }
 
   - key: engagement
     name: "Work engagement"
@@ -440,15 +440,15 @@ scales:
         action:
           title: "Build a fifteen-minute tunnel"
           body: "Choose a piece of work and set a target that you could only just reach in a quarter of an hour. Cover the clock, move your phone and let a timer do the watching. One short stretch of real involvement can change the feel of a whole morning."
-          goal: { title: "Do fifteen unbroken minutes", category: career, perWeek: 3 }
+          goal: { title: "Work for fifteen unbroken minutes", category: career, perWeek: 3 }
       - id: middle
         from: 3.5
         label: "Absorbed now and then"
         meaning: "You can sink into your work when the task and the conditions allow."
         motifs: [jetty, heron]
         insight:
-          title: "Just as you were getting into it"
-          body: "It takes you a while to sink below the surface of a task, and something often pings at about that moment. On the days when nothing does, you are surprised at how much you did and how pleasant it was. The ability is there, waiting for a long enough gap."
+          title: "Some tasks have a hook"
+          body: "One job holds you for an hour, and the next has you wandering off to refill a full glass. The shape of the day plays a part too. With a meeting due in twenty minutes, it hardly seems worth going deep, so even a good task gets only your surface."
         action:
           title: "Join two gaps together"
           body: "Look for a small commitment that splits a free stretch in half, and move it to one end. Use the longer space for a single task. Expect the first ten minutes to be fidgety, and stay put until they have passed."
@@ -459,7 +459,7 @@ scales:
         meaning: "You often become so involved in your work that everything else fades."
         motifs: [heron, waterfall]
         insight:
-          title: "A trail of cold cups of tea"
+          title: "When did it get dark?"
           body: "You look up and the light has changed. These stretches are probably when you do your best work, and among the most contented hours of your week. Being pulled out of one can feel like being woken, which may explain the look you give to people who try."
         action:
           title: "Come up slowly"
@@ -560,7 +560,7 @@ scales:
     bands:
       - id: low
         from: 1
-        label: "Little known at work"
+        label: "Few close ties at work"
         meaning: "You have few real connections with the people you work with."
         motifs: [lantern, bridge]
         insight:
@@ -604,7 +604,7 @@ items:
   - { scale: values, text: "Even my dull tasks serve something I believe in." }
   - { scale: relatedness, text: "Someone I work with would notice if I was having a hard time." }
   - { scale: approval, text: "I try harder when I know someone will see the result." }
-  - { scale: absorption, text: "Once I am into a task, I stop noticing the sounds around me." }
+  - { scale: absorption, text: "My mind stays on the job without my having to make it." }
   - { scale: lost-purpose, text: "Trying hard and barely trying seem to come to the same thing in my job." }
   - { scale: autonomy, text: "My work leaves room for my own judgement." }
   - { scale: commitment, text: "I light up when someone asks what I do." }
@@ -630,6 +630,6 @@ items:
   - { scale: commitment, text: "I could leave this line of work tomorrow without a pang.", reverse: true }
   - { scale: inner-pressure, text: "Working hard is how I keep self-doubt at bay." }
   - { scale: autonomy, text: "The way I am expected to work is a way I would choose myself." }
-  - { scale: lost-purpose, text: "Whatever reasons I once had for doing this job have faded." }
+  - { scale: lost-purpose, text: "When I finish a piece of work, I think, ‘So what?’" }
   - { scale: absorption, text: "A task can hold me so completely that I am sorry to break off." }
   - { scale: relatedness, text: "My work brings me together with people I am glad to see." }
