@@ -76,7 +76,7 @@ scales:
         action:
           title: "Add a row for liking it"
           body: "In your next comparison, include how glad you would be to live with each option, and give that a proper weight. If you catch yourself adjusting the scores so that a certain one comes top, take note. You have just learnt something relevant."
-          goal: { title: "Count my feelings as one of the facts", category: mind, perWeek: 1 }
+          goal: { title: "Count my feelings when I compare options", category: mind, perWeek: 1 }
 
   - key: intuition
     name: "Going by feel"
@@ -129,14 +129,14 @@ scales:
     bands:
       - id: low
         from: 0
-        label: "Keeps own counsel"
+        label: "Decides in private"
         meaning: "You usually make up your mind in private."
         motifs: [heron, boat]
         insight:
           title: "People hear once it is settled"
           body: "You can mull something over for months and mention it on the day you sign. Deciding privately keeps other people’s wishes from drowning out your own. To those close to you, though, a long-considered step can look sudden, and they may wish they had been let in."
         action:
-          title: "Share a choice that is still wet"
+          title: "Share a choice before it sets"
           body: "Tell someone about a thing you have not yet decided, making it clear that you are not asking what to do. Invite them only to say what you might have overlooked. The decision remains entirely yours, and they get the pleasure of being trusted."
           goal: { title: "Mention a choice before it is made", category: social, perWeek: 1 }
       - id: middle
@@ -181,7 +181,7 @@ scales:
         action:
           title: "Decide in pencil"
           body: "For a choice that is not urgent, make up your mind as promptly as you like, then wait a day before telling anyone or paying. You get the peace of having decided, along with a free chance to notice if it sits badly."
-          goal: { title: "Hold a decision for a day", category: mind, perWeek: 1 }
+          goal: { title: "Wait a day before acting on a choice", category: mind, perWeek: 1 }
       - id: middle
         from: 2
         label: "Lets some choices simmer"
@@ -408,10 +408,10 @@ scales:
         action:
           title: "Mark the change of gear"
           body: "Choose a spot that you pass when the busy part of the day is over, like a gate, a corner or your own front step. From there, walk at half speed for twenty paces. It is a simple way of telling yourself that the deadline has gone."
-          goal: { title: "Slow down at my chosen landmark", category: body, perWeek: 4 }
+          goal: { title: "Slow my pace once the rush is over", category: body, perWeek: 4 }
       - id: high
         from: 3
-        label: "Keeps a brisk clock"
+        label: "Keeps a brisk pace"
         meaning: "You like to move quickly and make the minutes count."
         motifs: [waterfall, windmill]
         insight:
@@ -454,7 +454,7 @@ scales:
           goal: { title: "Give a conversation my sole attention", category: social, perWeek: 3 }
       - id: high
         from: 3
-        label: "Likes several pots on the boil"
+        label: "Likes several tasks on the go"
         meaning: "You enjoy moving between tasks and having many under way."
         motifs: [birds, windmill]
         insight:
