@@ -48,12 +48,12 @@ scales:
         meaning: "Practical work as a whole holds little appeal for you, even if one corner of it does."
         motifs: [birds, lantern]
         insight:
-          title: "Your results need not be solid"
-          body: "A day can feel well spent to you without anything to point at or wash off afterwards. Tools are a means to an end for you. That rules out fewer careers than it might seem, since even farms and factories need people who plan, explain and sell."
+          title: "Nothing to wash off afterwards"
+          body: "A day can feel well spent to you without a wall, an engine or a hedge to show for it. Tools are a means to an end for you. That rules out fewer careers than it might seem, since even farms and factories need people who plan, explain and sell."
         action:
           title: "Read the verbs in a job advert"
           body: "Take any vacancy that catches your eye and underline only the things you would be doing: lifting, drafting, advising, inspecting. Ignore the industry. An appealing field can hide days you would dislike, and an unlikely one can hold just your sort of work."
-          goal: { title: "Read one job advert for its verbs", category: career, perWeek: 1 }
+          goal: { title: "Read a job advert for its daily tasks", category: career, perWeek: 1 }
       - id: middle
         from: 2.4
         label: "Likes some hands-on work"
@@ -182,7 +182,7 @@ scales:
           goal: { title: "Record one thing I brought about", category: career, perWeek: 1 }
       - id: middle
         from: 2.5
-        label: "A weekend builder"
+        label: "Likes a small building project"
         meaning: "You like making things when the project is your own and of a modest size."
         motifs: [cabin, stepping-stones]
         insight:
@@ -276,7 +276,7 @@ scales:
         action:
           title: "Measure something yourself"
           body: "Keep a small record of a physical thing near you: rainfall in a jar, the position of the moon, how fast each room cools. Make a prediction and see if it holds. Figures can feel quite different when they are your own."
-          goal: { title: "Take a measurement and predict one", category: growth, perWeek: 2 }
+          goal: { title: "Measure something and test a guess", category: growth, perWeek: 2 }
       - id: high
         from: 3.6
         label: "Fascinated by matter and space"
@@ -347,7 +347,7 @@ scales:
           body: "When a page breaks into symbols, you jump to where the words resume. Having little taste for maths is different from being unable to do it. Most jobs ask for only a few calculations, the same ones each time, and those soon become routine."
         action:
           title: "Ask which sums are really involved"
-          body: "If a fear of figures is keeping you from a field you like, ask someone in it what maths they used last week. Learn just that, a little at a time, with real examples. It may amount to percentages and one well-worn spreadsheet."
+          body: "If a fear of figures is keeping you from a field you like, ask someone in it what maths they used last week. Learn just that, a little at a time, with real examples. It could amount to percentages and one well-worn spreadsheet."
           goal: { title: "Practise one useful calculation", category: growth, perWeek: 1 }
       - id: middle
         from: 2.5
@@ -371,7 +371,7 @@ scales:
           body: "You know the click when a tangle turns out to have a simple structure, and you may have tried in vain to share it over dinner. The taste travels unusually well. Statistics, insurance, code-breaking and transport planning all need it, so you can choose by the subject you care about."
         action:
           title: "Keep a problem on the go"
-          body: "Find a puzzle slightly too hard for you and carry it around for several days without looking up the solution. When you crack it or give in, explain the key step to someone in plain words. Employers prize that second skill as much as the first."
+          body: "Find a puzzle slightly too hard for you and carry it around for several days without looking up the solution. When you crack it or give in, explain the key step to someone in plain words. Most mathematical jobs need that second skill as well."
           goal: { title: "Spend time on a hard maths problem", category: mind, perWeek: 2 }
 
   - key: artistic
@@ -436,7 +436,7 @@ scales:
           goal: { title: "Reuse a good template", category: career, perWeek: 1 }
       - id: middle
         from: 2.5
-        label: "Has an eye for design"
+        label: "Enjoys a little design work"
         meaning: "You enjoy visual work in some forms, without needing it every day."
         motifs: [swans, wildflowers]
         insight:
@@ -651,7 +651,7 @@ scales:
         meaning: "You like helping people through difficulty, within limits."
         motifs: [bridge, jetty]
         insight:
-          title: "Willing, with an edge to it"
+          title: "Willing, up to a point"
           body: "You are glad when someone trusts you with a problem, especially if the conversation ends with a next step. A full diary of crises would be too much. Work in housing, staff welfare, careers or student services mixes human difficulty with more ordinary tasks."
         action:
           title: "Listen for ten minutes without solving"
@@ -732,7 +732,7 @@ scales:
           goal: { title: "Take a step towards my kind of success", category: career, perWeek: 1 }
       - id: middle
         from: 2.4
-        label: "Enterprising for a cause"
+        label: "Some taste for enterprise"
         meaning: "You can enjoy leading or persuading when the aim or the role suits you."
         motifs: [path, campfire]
         insight:
@@ -753,7 +753,7 @@ scales:
         action:
           title: "Own a result, however small"
           body: "Take responsibility for something with a number attached, such as tickets sold, members recruited or money raised. Check the figure weekly and try one new way of moving it. A true story of that kind will impress more than any list of qualities."
-          goal: { title: "Push one real target forward", category: career, perWeek: 1 }
+          goal: { title: "Work towards a target I have taken on", category: career, perWeek: 1 }
 
   - key: management
     name: "Management"
@@ -940,10 +940,10 @@ scales:
         action:
           title: "Learn just three figures"
           body: "For your job, project or household, find out what comes in, what goes out and what is left. Glance at those once a week and ignore the finer detail. It is enough to let you ask good questions of the people who enjoy the rest."
-          goal: { title: "Glance at my three key figures", category: growth, perWeek: 1 }
+          goal: { title: "Check money in, out and left over", category: growth, perWeek: 1 }
       - id: middle
         from: 2.4
-        label: "Comfortable with a budget"
+        label: "Some interest in accounts"
         meaning: "You can enjoy financial work when it serves something you are involved in."
         motifs: [bridge, cairn]
         insight:
@@ -1027,7 +1027,7 @@ scales:
           goal: { title: "Sort out one tech nuisance", category: growth, perWeek: 1 }
       - id: middle
         from: 2.4
-        label: "Handy with computers"
+        label: "Some interest in computing"
         meaning: "You enjoy getting technology to do something useful, up to a point."
         motifs: [bridge, stepping-stones]
         insight:
@@ -1047,7 +1047,7 @@ scales:
           body: "A computer does exactly what it was told, and finding out what you accidentally told it can swallow your evening. You like building something that then runs without you. Programming, networks, data and security share that pleasure, with quite different amounts of urgency and company."
         action:
           title: "Make something with one real user"
-          body: "Tutorials run out of lessons quickly. Build or set up something that a friend or a club actually needs, and keep it working for a few months. What you learn from their complaints is very close to what the job is like."
+          body: "Tutorials take you only so far. Build or set up something that a friend or a club actually needs, and keep it working for a few months. What you learn from their complaints is very close to what the job is like."
           goal: { title: "Work on a tech project for someone", category: growth, perWeek: 2 }
 
 items:
@@ -1074,7 +1074,7 @@ items:
   - { scale: social-service, text: "Help a family who have lost their home to find support." }
   - { scale: visual-arts, text: "Choose the colours and lettering for a new café." }
   - { scale: accounting, text: "Draw up next year’s budget for a charity, line by line." }
-  - { scale: sales, text: "Bargain over the price of a large contract." }
+  - { scale: sales, text: "Talk a reluctant supplier round to a better price." }
   - { scale: mathematics, text: "Build equations that predict how traffic will flow." }
   - { scale: outdoors, text: "Feed and check on farm animals in all weathers." }
   - { scale: teaching, text: "Plan and give a term of evening classes." }
@@ -1100,7 +1100,7 @@ items:
   - { scale: writing, text: "Rework a chapter until every sentence sounds right." }
   - { scale: information-technology, text: "Keep an organisation’s computer systems secure and backed up." }
   - { scale: health-care, text: "Look after people on a hospital ward through the night." }
-  - { scale: construction, text: "Plaster, floor and fit out an empty room." }
+  - { scale: construction, text: "Put up the walls and roof of a garden studio." }
   - { scale: enterprise, text: "Build up a market stall of your own into a thriving business." }
   - { scale: physical-science, text: "Analyse rock samples to learn how a mountain formed." }
   - { scale: performing, text: "Keep a crowd laughing as the host of a show." }
