@@ -361,7 +361,7 @@ scales:
           goal: { title: "Give a stalled task twenty minutes", category: career, perWeek: 2 }
       - id: middle
         from: 2.6
-        label: "Persists while it pays"
+        label: "Persists when progress shows"
         meaning: "You keep at hard tasks as long as you can see some progress."
         motifs: [stepping-stones, path]
         insight:
@@ -425,7 +425,7 @@ scales:
         action:
           title: "Look for an owner first"
           body: "Before you dive into the next unclaimed problem, spend two minutes asking whether anyone is on it or has tried before. You may gain a partner or some useful history. Decide at the same time who will look after it once you have fixed it."
-          goal: { title: "Ask around before I dive in", category: career, perWeek: 1 }
+          goal: { title: "Check who owns a job before I start it", category: career, perWeek: 1 }
 
   - key: leadership
     name: "Taking the lead"
@@ -478,7 +478,7 @@ scales:
     bands:
       - id: low
         from: 1
-        label: "Holds to own methods"
+        label: "Holds firm on method"
         meaning: "You keep to the way you think best, even when bending would be smoother."
         motifs: [tree, lighthouse]
         insight:
@@ -554,7 +554,7 @@ scales:
         action:
           title: "Give your listening a time and place"
           body: "Unless it is urgent, try ‘I want to hear this properly. Can we take a walk at three?’ They get your whole attention and you keep your morning. Where a trouble is too big for a colleague to hold, help them find someone who can."
-          goal: { title: "Choose when I lend an ear", category: mind, perWeek: 2 }
+          goal: { title: "Set a time to hear a colleague out", category: mind, perWeek: 2 }
 
   - key: sociability
     name: "Working in company"
@@ -788,10 +788,10 @@ scales:
         action:
           title: "Check only your usual three"
           body: "Most people’s slips are the same few, repeated. Work out your own three, perhaps names, numbers and attachments, and stick them where you will see them. Look for those alone before you hand anything over. It should take less than a minute."
-          goal: { title: "Run my three-point check", category: career, perWeek: 3 }
+          goal: { title: "Check my work for my usual slips", category: career, perWeek: 3 }
       - id: middle
         from: 2.6
-        label: "Careful where it shows"
+        label: "Careful on the big jobs"
         meaning: "You check closely when a job seems important, and move faster when it seems routine."
         motifs: [stepping-stones, heron]
         insight:
@@ -831,7 +831,7 @@ scales:
         action:
           title: "Try the daylight test"
           body: "Take one of your shortcuts and imagine describing it to the person it most affects. If that would be easy, suggest it as the official way. If you would want to leave parts out, or it touches on safety, go back to the long route."
-          goal: { title: "Hold one shortcut up to the light", category: growth, perWeek: 1 }
+          goal: { title: "Ask if a work shortcut is fair and safe", category: growth, perWeek: 1 }
       - id: middle
         from: 2.6
         label: "Firm on the rules that matter"
@@ -894,7 +894,7 @@ scales:
         motifs: [boat, heron]
         insight:
           title: "You resurface when it is finished"
-          body: "A vague request and a fortnight of silence suit you very well. You fill in the gaps with your own judgement, and it is usually sound. Asking for help may occur to you rather late, sometimes after three hours on something a colleague knew by heart."
+          body: "A vague request and a fortnight of silence suit you very well. You fill in the gaps with your own judgement and press on. Asking for help may occur to you rather late, sometimes after three hours on something a colleague knew by heart."
         action:
           title: "Borrow ten minutes of experience"
           body: "At the start of something unfamiliar, ask a person who has done it what they wish they had known. You are under no obligation to follow their route. You will simply set off on your own with the worst potholes already marked."
@@ -941,7 +941,7 @@ scales:
         action:
           title: "Run it as a proper trial"
           body: "Change only one thing at a time, and say beforehand what it ought to improve. After a week, look at whether it did. Keep the winners and leave a note of them for others, then retire the rest without regret."
-          goal: { title: "Check whether an experiment worked", category: career, perWeek: 1 }
+          goal: { title: "Check whether a new method helped", category: career, perWeek: 1 }
 
   - key: analysis
     name: "Getting to the cause"
@@ -1007,7 +1007,7 @@ items:
   - { scale: innovator, prompt: "In a team…", text: "I throw in possibilities before I know whether they would work." }
   - { scale: doer, prompt: "In a team…", text: "I hang back when practical jobs are being handed out.", reverse: true }
   - { scale: challenger, prompt: "In a team…", text: "I argue the other side to see whether our plan holds up." }
-  - { scale: organiser, prompt: "In a team…", text: "I work out whose part has to be ready before whose." }
+  - { scale: organiser, prompt: "In a team…", text: "I work out the order in which our jobs need doing." }
   - { scale: innovator, prompt: "In a team…", text: "I wait for others to come up with the ideas.", reverse: true }
   - { scale: connector, prompt: "In a team…", text: "I am the one who talks outsiders into helping us." }
   - { scale: team-builder, prompt: "In a team…", text: "I leave the group’s mood to look after itself.", reverse: true }
@@ -1037,7 +1037,7 @@ items:
   - { scale: analysis, text: "I split a problem into parts and test them one by one." }
   - { scale: sociability, text: "My ideal working day is spent mostly alone.", reverse: true }
   - { scale: dependability, text: "I will rearrange my own plans to deliver on the day I said." }
-  - { scale: experimenting, text: "I invent my own tools, templates or tricks for a job." }
+  - { scale: experimenting, text: "I invent my own shortcuts for a job." }
   - { scale: initiative, text: "I wait to be asked before taking on something new.", reverse: true }
   - { scale: pressure, text: "I feel steady inside when several things go wrong together." }
   - { scale: principle, text: "I skip an official step if it seems pointless.", reverse: true }
