@@ -69,7 +69,7 @@ scales:
         action:
           title: "Take something away on purpose"
           body: "Set yourself a false shortage. Plan the present with no money, the explanation with no slides or the evening with no screens. You do your best thinking when the obvious route is shut, so shut it yourself now and then."
-          goal: { title: "Do a task with a made-up limit", category: growth, perWeek: 1 }
+          goal: { title: "Do a task without my usual tools", category: growth, perWeek: 1 }
       - id: high
         from: 4
         label: "A spring of ideas"
@@ -91,7 +91,7 @@ scales:
     bands:
       - id: low
         from: 1
-        label: "Asks when there’s a need"
+        label: "Curious when it is useful"
         meaning: "You look into things when they concern you, and seldom just to know."
         motifs: [cabin, path]
         insight:
@@ -112,7 +112,7 @@ scales:
         action:
           title: "Keep a pocket of questions"
           body: "Catch passing questions in a note on your phone without answering them. At the weekend, choose the one that still itches and pursue it by some means other than a search, such as going to look or asking someone who’d know."
-          goal: { title: "Chase one saved question", category: growth, perWeek: 1 }
+          goal: { title: "Look into something I wondered about", category: growth, perWeek: 1 }
       - id: high
         from: 4.25
         label: "Interested in everything"
@@ -294,9 +294,9 @@ scales:
           title: "Thanked in the corridor"
           body: "You say the thing that everyone was thinking, and afterwards people who stayed silent come and tell you how glad they were. Keeping quiet would have cost you more than speaking did. Others can get so used to this that they leave all the risk to you."
         action:
-          title: "Be somebody’s second voice"
-          body: "Watch for a hesitant person starting to raise something, and back them at once without taking over: ‘I’d like to hear the rest of that.’ Going first is much less frightening when someone can be counted on to go second."
-          goal: { title: "Back someone who speaks up", category: social, perWeek: 1 }
+          title: "Try the quieter kind of courage"
+          body: "People who can face down a room often have one small sentence that they dodge, such as ‘I was wrong’, ‘I miss you’ or ‘I need a hand’. Work out which is yours, and say it this week to someone you trust."
+          goal: { title: "Say one thing I find hard to admit", category: social, perWeek: 1 }
 
   - key: perseverance
     name: "Perseverance"
@@ -337,9 +337,9 @@ scales:
           title: "Still there in week nine"
           body: "The class that began with twenty people is down to five, and you are one of them. Much of what you’ve achieved came from simply continuing. The same grip can keep you reading a bad book to the end, or serving a goal you no longer want."
         action:
-          title: "Ask if you’d start it today"
-          body: "Go through your ongoing commitments and put one question to each: knowing what I know now, would I begin this? Recommit gladly to each yes. For a clear no, plan a tidy ending, and count that as finishing."
-          goal: { title: "Review one long-running commitment", category: growth, perWeek: 1 }
+          title: "Lend someone your staying power"
+          body: "Somebody you know is in the dreary middle of something: a course, a job hunt, a half-painted hall. Offer to keep them company for one session a week, bringing a task of your own. Skip the pep talk, since turning up is the part you’re good at."
+          goal: { title: "Keep someone company on a long job", category: social, perWeek: 1 }
 
   - key: honesty
     name: "Honesty"
@@ -349,7 +349,7 @@ scales:
     bands:
       - id: low
         from: 1
-        label: "Smooths the story"
+        label: "Puts comfort before candour"
         meaning: "You often adjust the truth a little to keep things comfortable."
         motifs: [reeds, bridge]
         insight:
@@ -413,7 +413,7 @@ scales:
         action:
           title: "Decide with your shoes on"
           body: "When you’re wavering over something you usually enjoy, put on a lively song and get completely ready first. Make the decision at the front door. If you are still weary there, stay in with a clear conscience."
-          goal: { title: "Get ready first, then decide", category: body, perWeek: 2 }
+          goal: { title: "Get ready before I decide to stay in", category: body, perWeek: 2 }
       - id: high
         from: 4
         label: "Full of life"
@@ -454,9 +454,9 @@ scales:
           title: "Easier in one direction"
           body: "Many people are better at one half of love. You might look after everyone and say ‘No, I’m fine’ when it’s your turn, or soak up warmth and forget to send it back. The deeper things tend to get said at airports and in birthday cards."
         action:
-          title: "Practise your weaker half"
+          title: "Practise the less familiar half"
           body: "If giving comes easier, accept the next offer of help or comfort with a simple thank-you. If receiving does, send the birthday-card sentence on an ordinary day. Expect a moment of awkwardness, and let it pass without making a joke."
-          goal: { title: "Give or accept care on a plain day", category: love, perWeek: 2 }
+          goal: { title: "Give or accept some affection", category: love, perWeek: 2 }
       - id: high
         from: 4.25
         label: "Loves out loud"
@@ -478,7 +478,7 @@ scales:
     bands:
       - id: low
         from: 1
-        label: "Lets people manage"
+        label: "Waits to be asked for help"
         meaning: "You tend to leave others to their own affairs unless they ask for help."
         motifs: [heron, boat]
         insight:
@@ -490,7 +490,7 @@ scales:
           goal: { title: "Add a small favour to an errand", category: social, perWeek: 3 }
       - id: middle
         from: 3
-        label: "Glad to help if asked"
+        label: "Helps when the need is clear"
         meaning: "You help willingly when a need is clear, and less often unprompted."
         motifs: [bridge, windmill]
         insight:
@@ -564,7 +564,7 @@ scales:
     bands:
       - id: low
         from: 1
-        label: "Paddles your own canoe"
+        label: "Happiest working solo"
         meaning: "You give your best to things you can do by yourself."
         motifs: [boat, heron]
         insight:
@@ -616,7 +616,7 @@ scales:
         action:
           title: "Swap the names"
           body: "Before you react to something that an irritating person has done, replay it with your best friend in the role. Whatever you would say to the friend, use that as your starting point, and adjust only for the facts."
-          goal: { title: "Judge an act with the names swapped", category: social, perWeek: 2 }
+          goal: { title: "Judge someone as I would a friend", category: social, perWeek: 2 }
       - id: middle
         from: 3
         label: "Fair on reflection"
@@ -714,7 +714,7 @@ scales:
         action:
           title: "Write the apology you were owed"
           body: "For a minor hurt that still niggles, draft the three sentences you wish they had said. Don’t send it. Seeing exactly what you needed to hear can loosen the thing, or show you what to ask for if you ever choose to."
-          goal: { title: "Put a lingering hurt into words", category: mind, perWeek: 1 }
+          goal: { title: "Name a small hurt and set it down", category: mind, perWeek: 1 }
       - id: high
         from: 4
         label: "Wipes the slate clean"
@@ -748,12 +748,12 @@ scales:
           goal: { title: "Ask two questions before my story", category: social, perWeek: 3 }
       - id: middle
         from: 2.75
-        label: "Modest, hoping it’s noticed"
+        label: "Modest, and glad of credit"
         meaning: "You don’t push yourself forward much, though recognition matters to you."
         motifs: [reeds, lantern]
         insight:
           title: "Waving praise away, slowly"
-          body: "You tell people it was no trouble, and are a little put out if they believe you. Nearly everyone wants their effort seen, and there’s no vanity in that. It only gets uncomfortable when the wish has to go about in disguise, as hints, or as reluctance to admit what you don’t know."
+          body: "You tell people it was no trouble, and may still hope that they guess how much it was. Nearly everyone wants their effort seen, and there’s no vanity in that. It only gets uncomfortable when the wish has to go about in disguise, as hints, or as reluctance to admit what you don’t know."
         action:
           title: "Be exactly your own size"
           body: "Practise two plain sentences this week. When praised, say ‘Thank you, I worked hard on it.’ When lost, say ‘I don’t know, can you show me?’ Both are humble, since each gives an accurate report and then moves on."
@@ -800,7 +800,7 @@ scales:
         action:
           title: "Pretend it’s tomorrow"
           body: "Before agreeing to anything in the distance, ask whether you’d want to do it if it were tomorrow, with the week you are having now. That future week will be just as full by the time you reach it."
-          goal: { title: "Test a far-off yes against tomorrow", category: mind, perWeek: 2 }
+          goal: { title: "Before a yes, imagine it is tomorrow", category: mind, perWeek: 2 }
       - id: high
         from: 4
         label: "Thinks two steps ahead"
@@ -846,7 +846,7 @@ scales:
           goal: { title: "Do my habit, even the tiny version", category: body, perWeek: 5 }
       - id: high
         from: 3.75
-        label: "Keeps your own rules"
+        label: "Keeps to good intentions"
         meaning: "You do what you intended, whatever you happen to feel like."
         motifs: [cairn, tree]
         insight:
@@ -897,7 +897,7 @@ scales:
           body: "Walking companions are used to turning round and finding you gazing at some light on a wall. A good sentence or a stranger’s decency can bring a lump to your throat. Drab surroundings wear on you in equal measure, more than other people may understand."
         action:
           title: "Tell the maker"
-          body: "When something made by a person moves you, let that person know which detail did it. Try the neighbour with the front garden or the baker with the lattice crust. Most careful work is done in the belief that nobody will notice."
+          body: "When something made by a person moves you, let that person know which detail did it. Try the neighbour with the front garden or the baker with the lattice crust. A lot of careful work is done in the belief that nobody will notice."
           goal: { title: "Praise a detail in someone’s work", category: social, perWeek: 1 }
 
   - key: gratitude
@@ -972,7 +972,7 @@ scales:
         action:
           title: "Expect the obstacle"
           body: "Picture something you want, then the likeliest thing to get in its way. Decide today what you’ll do on the morning after that happens. When the setback comes it will feel like a stage of the plan, with the next step already waiting."
-          goal: { title: "Plan my next move after a setback", category: growth, perWeek: 1 }
+          goal: { title: "Plan for one likely obstacle", category: growth, perWeek: 1 }
       - id: high
         from: 4
         label: "Sees a way through"
@@ -1070,14 +1070,14 @@ scales:
         action:
           title: "Take it to the dullest hour"
           body: "Find the part of your week that feels furthest from anything sacred, perhaps the commute or the inbox. Begin it with a line, a breath or a blessing from your own practice, and let that shape how you treat the next person."
-          goal: { title: "Bring my practice to a dull task", category: mind, perWeek: 3 }
+          goal: { title: "Begin a dull task with a quiet ritual", category: mind, perWeek: 3 }
 
 items:
   - { scale: curiosity, text: "I go down side streets just to see what is there." }
   - { scale: kindness, text: "I spot that someone needs a hand before they ask." }
   - { scale: perseverance, text: "I keep at a job long after the fun has worn off." }
   - { scale: humour, text: "I can get people laughing on a dreary day." }
-  - { scale: fairness, text: "I give people I dislike the same hearing as my friends." }
+  - { scale: fairness, text: "I will side with someone who annoys me when they are in the right." }
   - { scale: prudence, text: "Before I agree to something, I think through what it will lead to." }
   - { scale: creativity, text: "When the right tool is missing, I invent something that will do." }
   - { scale: love, text: "I tell the people I am fond of what they mean to me." }
@@ -1145,7 +1145,7 @@ items:
   - { scale: love, text: "I keep even my favourite people at arm’s length.", reverse: true }
   - { scale: perseverance, text: "After a failed attempt, I am soon back for another go." }
   - { scale: humour, text: "I stay serious when the people around me are being playful.", reverse: true }
-  - { scale: leadership, text: "I can get people who disagree to pull in the same direction." }
+  - { scale: leadership, text: "When I organise something, people are glad to sign up again." }
   - { scale: learning, text: "I learn only as much as I need to get by.", reverse: true }
 
   - { scale: honesty, text: "I tell a story as it happened, even when a tweak would flatter me." }
@@ -1154,7 +1154,7 @@ items:
   - { scale: creativity, text: "I combine things in ways that surprise people." }
   - { scale: fairness, text: "I turn down an advantage if it comes unfairly at someone else’s expense." }
   - { scale: self-regulation, text: "I can hold my tongue when I am itching to snap." }
-  - { scale: beauty, text: "I notice beauty in things that most people walk past." }
+  - { scale: beauty, text: "I take the longer route because it is lovelier." }
   - { scale: leadership, text: "I keep my head down when someone is needed to take charge.", reverse: true }
   - { scale: learning, text: "When a topic grabs me, I work through everything I can find on it." }
   - { scale: zest, text: "I have an appetite for the day once I am up." }
@@ -1170,5 +1170,5 @@ items:
   - { scale: bravery, text: "I step in when someone is being picked on." }
   - { scale: prudence, text: "I pass up tempting ideas that I would probably regret later." }
   - { scale: perspective, text: "I can tell which of today’s troubles will still matter in five years." }
-  - { scale: love, text: "Showing affection comes naturally to me." }
+  - { scale: love, text: "The way I greet people dear to me shows that I have missed them." }
   - { scale: hope, text: "In a bad patch, I keep making plans for better times." }
