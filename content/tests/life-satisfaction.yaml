@@ -68,7 +68,7 @@ scales:
           goal: { title: "Try one detail of a better day", category: growth, perWeek: 1 }
       - id: middle
         from: 3.9
-        label: "Content in many ways"
+        label: "Content in some ways"
         meaning: "A fair amount of your life suits you, and there are parts you would change."
         motifs: [path, tree]
         insight:
@@ -123,7 +123,7 @@ scales:
           goal: { title: "Fix one niggle at home", category: growth, perWeek: 1 }
       - id: high
         from: 5.6
-        label: "Enough, and you know it"
+        label: "Content with what you have"
         meaning: "You are happy with your home comforts and what you can afford."
         motifs: [cabin, wildflowers]
         insight:
@@ -150,7 +150,7 @@ scales:
           body: "Every invitation gets a silent ‘if I’m up to it’. Besides the symptoms themselves, there may be grief for things you used to do without thinking, and the bother of explaining it all. Other people often see only the days when you made it out."
         action:
           title: "Rescue the heart of something"
-          body: "Think of an activity that your health has made difficult, and ask what you loved in it. If it was the fresh air, the music or the company, find a version that you can manage seated, for less time or closer to home."
+          body: "Think of an activity that your health has made difficult, and ask what you loved in it. If it was the fresh air, the music or the company, find a version that you can manage seated, for less time or closer to home. Tell your doctor what you miss, too, in case more can be done."
           goal: { title: "Do a gentle version of what I miss", category: body, perWeek: 2 }
       - id: middle
         from: 3.8
@@ -190,7 +190,7 @@ scales:
         motifs: [lantern, balloon]
         insight:
           title: "Behind on whose schedule?"
-          body: "‘So what are you up to these days?’ may be your least favourite question. It’s painful to have abilities with nowhere to put them. Bear in mind that the timetable you’re measuring against was probably drawn up before you knew what you would have to deal with."
+          body: "‘So what are you up to these days?’ may be your least favourite question. It’s painful to have abilities with nowhere to put them. But the timetable you’re measuring against was probably drawn up before you knew what you would have to deal with."
         action:
           title: "Put one ability back to work"
           body: "Name something you’re good at that your present life never asks for. Give it a tiny job with a visible end: one page, one repair, one person shown how. It doesn’t have to lead anywhere to remind you that it’s still there."
@@ -291,7 +291,7 @@ scales:
           body: "You carry a private map of where and when you can relax. Certain streets or hours are shaded, and you steer round them almost without deciding to. Much of that is good sense. It still has a price, in outings cut short or never made."
         action:
           title: "Sort out the way home first"
-          body: "If unease makes you hesitate over something you’d enjoy, arrange the uncomfortable part in advance. Share a lift, check the well-lit route or agree to message someone once you’re in. Then the worry needn’t sit beside you all evening."
+          body: "If unease makes you hesitate over something you’d enjoy, arrange the uncomfortable part in advance. Share a lift, check the well-lit route or agree to message someone once you’re in. If the unease is at home, or centres on one person, a confidential support line can help."
           goal: { title: "Plan an outing so I can relax", category: social, perWeek: 1 }
       - id: high
         from: 5.9
@@ -369,7 +369,7 @@ scales:
           goal: { title: "Fifteen minutes of near-term plans", category: mind, perWeek: 1 }
       - id: middle
         from: 3.5
-        label: "Fine if nothing changes"
+        label: "Secure if nothing changes"
         meaning: "You feel partly prepared for the future, with some open questions."
         motifs: [boat, cairn]
         insight:
@@ -393,13 +393,13 @@ scales:
           goal: { title: "Tend a long, slow project", category: growth, perWeek: 2 }
 
 items:
-  - { scale: total, text: "When I step back and look at my life, I like what I see." }
+  - { scale: total, text: "If an old friend asked how life is, I could honestly say ‘good’." }
   - { scale: living-standard, text: "My living conditions are as comfortable as I need them to be." }
   - { scale: relationships, text: "I have as much closeness with other people as I want." }
   - { scale: health, text: "My health lets me do the things I care about." }
   - { scale: community, text: "There is a neighbourhood, club or wider circle where I feel I belong." }
   - { scale: achieving, text: "I am proud of what my efforts are adding up to." }
-  - { scale: total, text: "I often wish I could swap my life for a different one.", reverse: true }
+  - { scale: total, text: "The thought of five more years like this one makes my heart sink.", reverse: true }
   - { scale: safety, text: "I can go about my local area without feeling on guard." }
   - { scale: future-security, text: "I expect to have what I need in the years ahead." }
   - { scale: living-standard, text: "I have to go without too many ordinary things.", reverse: true }
@@ -411,9 +411,9 @@ items:
   - { scale: safety, text: "I feel safe when I settle down for the night." }
   - { scale: future-security, text: "One piece of bad luck could knock my whole future off course.", reverse: true }
   - { scale: living-standard, text: "I can afford enough small pleasures to keep me content." }
-  - { scale: total, text: "I feel let down by how my life has turned out so far.", reverse: true }
+  - { scale: total, text: "I am putting up with my life more than living it.", reverse: true }
   - { scale: health, text: "I am happy with how my body feels on a normal day." }
-  - { scale: relationships, text: "Something important is missing from my friendships or family life.", reverse: true }
+  - { scale: relationships, text: "Something important is missing from my closest relationships.", reverse: true }
   - { scale: safety, text: "Fear for my safety limits what I do.", reverse: true }
   - { scale: achieving, text: "I am content with how far I have come for this stage of life." }
   - { scale: community, text: "People beyond my family and close friends are pleased to see me around." }
