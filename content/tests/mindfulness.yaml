@@ -64,7 +64,7 @@ scales:
         action:
           title: "Use a doorway as a reminder"
           body: "Choose a door that leads into a demanding part of your day. Each time you reach it, take one full breath and ask what mood you’re bringing in. A sticker by the handle will help until the door reminds you by itself."
-          goal: { title: "One breath at the doorway", category: mind, perWeek: 5 }
+          goal: { title: "Take one breath before I walk in", category: mind, perWeek: 5 }
       - id: high
         from: 3.8
         label: "At home in the moment"
@@ -135,7 +135,7 @@ scales:
           body: "You almost certainly did, but you weren’t there to see it. Autopilot is efficient and frees you to plan and daydream. Its cost comes in small change: the reread page, the hunt for keys, the biscuit you were looking forward to and have apparently eaten."
         action:
           title: "Say it as you do it"
-          body: "For one routine that often goes missing, give a quiet commentary: ‘Keys on the hook. Cooker off.’ It feels daft, and it works because you can’t describe an action without turning up for it. Half a minute is plenty."
+          body: "For one routine that often goes missing, give a quiet commentary: ‘Keys on the hook. Cooker off.’ It feels daft, but it’s hard to describe an action without turning up for it. Say it once, with no going back to check."
           goal: { title: "Narrate one routine as I do it", category: mind, perWeek: 5 }
       - id: middle
         from: 2.75
@@ -181,7 +181,7 @@ scales:
           goal: { title: "Meet a feeling with ‘no wonder’", category: mind, perWeek: 4 }
       - id: middle
         from: 2.75
-        label: "Some feelings allowed"
+        label: "Accepts most feelings"
         meaning: "You accept many of your thoughts and feelings, and disapprove of a few."
         motifs: [bridge, reeds]
         insight:
@@ -211,7 +211,7 @@ scales:
     bands:
       - id: low
         from: 1
-        label: "Quickly caught up"
+        label: "Quickly caught up in feelings"
         meaning: "Strong thoughts and feelings tend to take over before you can step back."
         motifs: [jetty, waterfall]
         insight:
@@ -227,7 +227,7 @@ scales:
         meaning: "You can step back from many upsets, though some still carry you off."
         motifs: [reeds, stepping-stones]
         insight:
-          title: "A few things have the shortcut"
+          title: "A few things get straight through"
           body: "You can be philosophical about a cancelled train and then lose your footing over one relative’s tone of voice. The things that get past your pause are usually few and familiar. Your body often knows first, with a hot face or a tight jaw."
         action:
           title: "Prepare for your usual trigger"
@@ -253,7 +253,7 @@ scales:
     bands:
       - id: low
         from: 1
-        label: "Tuned to your thoughts"
+        label: "Senses in the background"
         meaning: "Small sensations and changes around you tend to stay in the background."
         motifs: [balloon, path]
         insight:
@@ -289,14 +289,14 @@ scales:
           goal: { title: "Narrow and widen my attention", category: mind, perWeek: 3 }
 
 items:
-  - { scale: observing, text: "I notice the air change on my skin when I go outside." }
-  - { scale: describing, text: "If someone asks how I am, I could give an exact answer." }
+  - { scale: observing, text: "I notice the weight of a cup or a key as I pick it up." }
+  - { scale: describing, text: "Asked how I am, I know the exact answer, even if I only say ‘fine’." }
   - { scale: awareness, text: "I find my phone in my hand without having decided to pick it up.", reverse: true }
   - { scale: non-judging, text: "I can feel envious or petty without thinking less of myself." }
   - { scale: non-reactivity, text: "When a message annoys me, I let the annoyance settle before I answer." }
   - { scale: describing, text: "My moods are a blur that I can only call good or bad.", reverse: true }
-  - { scale: observing, text: "I pick out the separate flavours and textures in an everyday meal." }
-  - { scale: non-judging, text: "I get cross with myself for being nervous or low.", reverse: true }
+  - { scale: observing, text: "I pick out the separate flavours in an everyday meal." }
+  - { scale: non-judging, text: "I treat a bout of nerves as a personal failing.", reverse: true }
   - { scale: awareness, text: "During a simple chore, my mind stays with what my hands are doing." }
   - { scale: non-reactivity, text: "One unwelcome thought can run off with my next half hour.", reverse: true }
   - { scale: observing, text: "I catch small signals from my body, such as my shoulders tightening." }
