@@ -29,6 +29,7 @@ evidence:
     - "The ten-part model rests mainly on one study, and has seen little replication."
     - "The familiar pyramid of needs is not supported by the evidence. There is no fixed order of stages, and no summit to reach."
     - "The list reflects one mid-century American view of a good life. Your culture, or you, may prize other things."
+    - "Peak moments count towards the total, as they do in the research, though a full life can have few of them."
     - "These qualities are flattering to claim and hard to judge in yourself. The bands are descriptions, and do not rank people."
   sources:
     - citation: "Kaufman (2018). Self-actualizing people in the 21st century. Journal of Humanistic Psychology."
@@ -127,7 +128,7 @@ scales:
     bands:
       - id: low
         from: 1
-        label: "Prefers a softer focus"
+        label: "Lets hard facts wait"
         meaning: "You tend to leave uncomfortable facts alone until you have to face them."
         motifs: [cabin, lantern]
         insight:
@@ -169,7 +170,7 @@ scales:
     bands:
       - id: low
         from: 1
-        label: "Lives on level ground"
+        label: "Quiet joys more than peaks"
         meaning: "Overwhelming moments of awe or oneness are rare for you."
         motifs: [tree, windmill]
         insight:
@@ -223,7 +224,7 @@ scales:
           goal: { title: "Describe a trait without blame", category: mind, perWeek: 2 }
       - id: middle
         from: 2.6
-        label: "At ease with most of you"
+        label: "Mostly at ease with yourself"
         meaning: "You accept many of your imperfections, while a few still make you wince."
         motifs: [reeds, bridge]
         insight:
@@ -253,12 +254,12 @@ scales:
     bands:
       - id: low
         from: 1
-        label: "Shaped by the room"
+        label: "Adapts to fit the company"
         meaning: "You often present the version of yourself that the situation seems to want."
         motifs: [reeds, lantern]
         insight:
           title: "Tired from being agreeable"
-          body: "You hear yourself praising a film you disliked, and get home from a pleasant evening strangely drained. Reading a room and matching it is a real skill, and in some places it keeps you safe. Used everywhere, it leaves you unsure whether people like you or the service."
+          body: "You hear yourself praising a film you disliked, and get home from a pleasant evening strangely drained. Reading a room and matching it is a real skill, and in some places it keeps you safe. Used everywhere, it can leave you feeling liked without feeling known."
         action:
           title: "Own one small preference"
           body: "With someone easy-going, answer a low-stakes question truthfully where you’d usually say ‘I don’t mind.’ Choose the restaurant, or admit that the series bored you. Then watch what actually happens to their face, which is usually very little."
@@ -319,7 +320,7 @@ scales:
           goal: { title: "Put an expiry date on an upset", category: mind, perWeek: 2 }
       - id: high
         from: 3.9
-        label: "A deep keel"
+        label: "Steady through ups and downs"
         meaning: "You stay fundamentally steady whether things go well or badly."
         motifs: [boat, lighthouse]
         insight:
@@ -421,7 +422,7 @@ scales:
     bands:
       - id: low
         from: 1
-        label: "Second-guesses the compass"
+        label: "Seeks views on what is right"
         meaning: "You are often unsure of your own sense of right and wrong until you have checked it."
         motifs: [lantern, path]
         insight:
@@ -433,7 +434,7 @@ scales:
           goal: { title: "Note my own view before asking", category: growth, perWeek: 1 }
       - id: middle
         from: 3
-        label: "Clear on the big things"
+        label: "Sure on big moral questions"
         meaning: "You know where you stand on plain questions, and hesitate over grey ones."
         motifs: [cairn, path]
         insight:
@@ -468,7 +469,7 @@ scales:
         motifs: [windmill, cairn]
         insight:
           title: "‘I’m not the creative type’"
-          body: "Many people reach that conclusion at about eleven, on the evidence of one drawing. Since then you may have found real comfort in methods that work. The spirit meant here has little to do with art, though. It is any moment of ‘I wonder what happens if…’"
+          body: "Many people reach that conclusion at school, on the evidence of one drawing. Since then you may have found real comfort in methods that work. The spirit meant here has little to do with art, though. It is any moment of ‘I wonder what happens if…’"
         action:
           title: "Meddle with something small"
           body: "In something you make often, be it a sandwich, a playlist or a birthday message, alter a single element on a whim. Keep the stakes so low that a flop would be funny. The point is the second of not knowing how it will turn out."
@@ -487,7 +488,7 @@ scales:
           goal: { title: "Start a task with a playful draft", category: career, perWeek: 2 }
       - id: high
         from: 4
-        label: "Makes everything your own"
+        label: "Inventive in most things"
         meaning: "Play and invention run through most of what you do."
         motifs: [balloon, wildflowers]
         insight:
@@ -499,9 +500,9 @@ scales:
           goal: { title: "Make something with someone", category: social, perWeek: 1 }
 
 items:
-  - { scale: appreciation, text: "A view I have seen a hundred times can still stop me in my tracks." }
+  - { scale: appreciation, text: "I catch myself enjoying my own neighbourhood as a visitor might." }
   - { scale: acceptance, text: "I can think about my weak points without squirming." }
-  - { scale: purpose, text: "I could tell you what I want my life to be in aid of." }
+  - { scale: purpose, text: "I could tell you what I want my life to count for." }
   - { scale: truth-seeking, text: "I would sooner hear an unwelcome fact than a comforting story." }
   - { scale: creative-spirit, text: "I put my own twist on ordinary things, like meals or messages." }
   - { scale: equanimity, text: "When plans fall apart, something in me stays steady." }
@@ -509,7 +510,7 @@ items:
   - { scale: authenticity, text: "The opinions I voice are the ones I really hold." }
   - { scale: peak-moments, text: "I have moments of joy so complete that I forget myself entirely." }
   - { scale: moral-sense, text: "I can sense that something is wrong even when the rules allow it." }
-  - { scale: acceptance, text: "There are sides of me that I can hardly bear to own.", reverse: true }
+  - { scale: acceptance, text: "Being teased about my faults leaves me ashamed for days.", reverse: true }
   - { scale: creative-spirit, text: "I play around with a task just to see what else it could become." }
   - { scale: appreciation, text: "Good things stop registering with me once I am used to them.", reverse: true }
   - { scale: humanity, text: "Looking at a crowd of strangers, I feel warmly towards them." }
