@@ -51,7 +51,7 @@ scales:
         motifs: [cabin, lantern]
         insight:
           title: "The one exception to your kindness"
-          body: "If a friend made your mistakes, you would probably know just what to say. For yourself there’s a different rule, and it may feel like the only thing keeping you up to standard. That way of treating yourself was learned, and a gentler one can be learned alongside it."
+          body: "If a friend made your mistakes, you would probably know just what to say. For yourself there’s a different rule, and it may feel like the only thing keeping you up to standard. However old the habit is, a gentler one can be learned alongside it."
         action:
           title: "Aim for fair before warm"
           body: "Kind words can ring false at first, so begin with accuracy. After a bad moment, state what happened, what you were up against and what you got right. If being gentler stirs up painful feelings, go slowly, perhaps with a counsellor beside you."
@@ -67,7 +67,7 @@ scales:
         action:
           title: "Have tomorrow’s words ready today"
           body: "Think of what you usually end up telling yourself once the sting has faded. Save that sentence on your phone. The next time something goes wrong, read it within five minutes, even though you won’t quite believe it yet."
-          goal: { title: "Use my kind sentence early", category: mind, perWeek: 3 }
+          goal: { title: "Speak kindly to myself after a slip", category: mind, perWeek: 3 }
       - id: high
         from: 3.6
         label: "On your own side"
@@ -100,7 +100,7 @@ scales:
           goal: { title: "Give myself one physical comfort", category: body, perWeek: 4 }
       - id: middle
         from: 2.5
-        label: "Gentle on conditions"
+        label: "Kind to yourself at times"
         meaning: "You look after yourself in some kinds of trouble more than in others."
         motifs: [jetty, bridge]
         insight:
@@ -109,7 +109,7 @@ scales:
         action:
           title: "Own it and soothe it"
           body: "After a slip, try a sentence with ‘and’ in the middle: ‘That was my doing, and it’s a rotten feeling.’ Then take one step for each half, a small repair and a small comfort. Neither has to wait for the other."
-          goal: { title: "Pair a repair with a comfort", category: mind, perWeek: 2 }
+          goal: { title: "After a slip, mend it and comfort myself", category: mind, perWeek: 2 }
       - id: high
         from: 3.75
         label: "Good to yourself in a storm"
@@ -135,7 +135,7 @@ scales:
         motifs: [tree, jetty]
         insight:
           title: "A mistake stays a mistake"
-          body: "When you send the wrong attachment, the conclusion you draw is that you sent the wrong attachment. No inquiry into your character follows. That leaves your attention free for the fix, and may leave you puzzled when a friend is still flaying themselves over something similar."
+          body: "When you send the wrong attachment, the conclusion you draw is that you sent the wrong attachment. No inquiry into your character follows. That leaves your attention free for the fix, and may leave you puzzled when a friend is still berating themselves over something similar."
         action:
           title: "Collect the lesson anyway"
           body: "Errors that don’t sting can be forgotten before they have taught you much. Once a week, look back at one in a spirit of interest and change something practical, like a reminder or a checklist, so that it’s less likely to return."
@@ -151,7 +151,7 @@ scales:
         action:
           title: "Translate the insult"
           body: "When you catch a cutting remark, restate it as the wish behind it. ‘I’m so useless’ might become ‘I really wanted to be reliable there.’ The second version keeps your standard, and unlike the first it suggests what to do next."
-          goal: { title: "Turn a put-down into a wish", category: mind, perWeek: 3 }
+          goal: { title: "Reword a self-criticism as a wish", category: mind, perWeek: 3 }
       - id: high
         from: 3.5
         label: "Tough on your own mistakes"
@@ -163,7 +163,7 @@ scales:
         action:
           title: "Retire one word"
           body: "Identify the name you most often call yourself, and take just that one out of service. When it slips out, say ‘No, I made a mistake’ and carry on. If the voice ever turns to hurting yourself, please contact a doctor or support line that day."
-          goal: { title: "Replace my harshest word", category: mind, perWeek: 5 }
+          goal: { title: "Drop the harshest name I call myself", category: mind, perWeek: 5 }
 
   - key: common-humanity
     name: "Shared humanity"
@@ -184,7 +184,7 @@ scales:
           goal: { title: "Find a story like mine", category: mind, perWeek: 1 }
       - id: middle
         from: 2.5
-        label: "Comforted by ‘me too’"
+        label: "Comforted by others’ stories"
         meaning: "You sometimes see your troubles as shared, often after a reminder."
         motifs: [birds, bridge]
         insight:
@@ -238,7 +238,7 @@ scales:
           goal: { title: "Mention a trouble while it’s current", category: social, perWeek: 1 }
       - id: high
         from: 3.5
-        label: "Feels like the only one"
+        label: "Feels alone in hard times"
         meaning: "When things go wrong, you often feel set apart from everyone else."
         motifs: [lantern, campfire]
         insight:
@@ -256,12 +256,12 @@ scales:
     bands:
       - id: low
         from: 1
-        label: "Hurries past the hurt"
-        meaning: "You seldom stop to acknowledge that you are having a hard time."
+        label: "Hurt is hard to face calmly"
+        meaning: "You find it hard to stop and take a calm look at what hurts."
         motifs: [jetty, lantern]
         insight:
-          title: "You find out afterwards"
-          body: "When trouble comes you go straight to fixing, fretting or keeping busy. It may be days before you realise that you were upset, perhaps when someone is unexpectedly nice and your eyes fill. It is difficult to look after a hurt that hasn’t been noticed yet."
+          title: "Too near or too far to see"
+          body: "When trouble comes, you may be so deep in it that you can’t see its shape. Or you may keep busy for days, until someone is unexpectedly nice and your eyes fill. Either way, you miss the quiet moment in which you might have asked yourself what you need."
         action:
           title: "Say ‘ouch’ first"
           body: "After a knock, take ten seconds before you do anything about it. Breathe out and tell yourself, in any words you like, ‘That one hurt.’ Then go on as you would have. You’re only registering it, and needn’t go any deeper."
@@ -277,7 +277,7 @@ scales:
         action:
           title: "Take its measurements"
           body: "Give an upset two sentences, one beginning ‘This affects…’ and the other ‘This doesn’t affect…’ Be truthful in both. Doing the pair together stops you from shrinking the thing, and also shows you where its edges are."
-          goal: { title: "Find the edges of an upset", category: mind, perWeek: 2 }
+          goal: { title: "Name what an upset does not affect", category: mind, perWeek: 2 }
       - id: high
         from: 3.75
         label: "Sees hurt at its true size"
@@ -310,7 +310,7 @@ scales:
           goal: { title: "Revisit one thing I set aside", category: mind, perWeek: 1 }
       - id: middle
         from: 2.5
-        label: "Loses an evening to it"
+        label: "Setbacks linger for a while"
         meaning: "A setback can fill your mind for a while before it shrinks again."
         motifs: [reeds, path]
         insight:
@@ -319,7 +319,7 @@ scales:
         action:
           title: "Ask the replay for its news"
           body: "When a scene starts again, check whether this run has told you anything fresh. If so, note the one thing to do about it. If not, move to something that needs words or hands, like a crossword, a recipe or a phone call."
-          goal: { title: "Step out of a replay", category: mind, perWeek: 3 }
+          goal: { title: "Break off from replaying a bad moment", category: mind, perWeek: 3 }
       - id: high
         from: 3.75
         label: "Setbacks fill the sky"
@@ -352,7 +352,7 @@ scales:
           goal: { title: "Keep one ordinary routine going", category: body, perWeek: 5 }
       - id: middle
         from: 2.75
-        label: "Finds your feet again"
+        label: "Recovers in good time"
         meaning: "Setbacks knock you off your stride for a time, and then you recover."
         motifs: [stepping-stones, reeds]
         insight:
@@ -379,7 +379,7 @@ items:
   - { scale: self-kindness, text: "I talk to myself in the voice I would use with someone I love." }
   - { scale: over-identification, text: "One bad moment takes over the rest of my day." }
   - { scale: resilience, text: "I am back in my usual routines within a few days." }
-  - { scale: common-humanity, text: "It helps to think how many people have stood exactly where I am." }
+  - { scale: common-humanity, text: "I think of someone I know who has been through the same." }
   - { scale: self-judgement, text: "I call myself names in my head." }
   - { scale: balance, text: "I stop for a moment and admit to myself that this hurts." }
   - { scale: isolation, text: "It seems that everyone else knows how to do life and I don’t." }
@@ -393,13 +393,13 @@ items:
   - { scale: balance, text: "I can describe what happened without making it bigger or smaller than it was." }
   - { scale: self-judgement, text: "I give myself a telling-off that I would never give anyone else." }
   - { scale: self-kindness, text: "I ask less of myself for a little while." }
-  - { scale: resilience, text: "A single knock puts me off my stride for a long time.", reverse: true }
+  - { scale: resilience, text: "I stop making plans, in case they go wrong too.", reverse: true }
   - { scale: common-humanity, text: "It gives me a fellow feeling for others who are struggling." }
   - { scale: over-identification, text: "It brings all my past failures flooding back." }
   - { scale: balance, text: "I can let myself be disappointed, knowing that the feeling will move on." }
   - { scale: isolation, text: "I am sure that nobody I know would understand." }
   - { scale: resilience, text: "Before long I can enjoy ordinary things again." }
-  - { scale: self-judgement, text: "I refuse to count tiredness or bad luck in my defence." }
+  - { scale: self-judgement, text: "I put it all down to my own faults, whatever else played a part." }
   - { scale: common-humanity, text: "I think of it as my turn for something that comes to everybody." }
   - { scale: over-identification, text: "The feeling gets so big that I cannot imagine feeling any other way." }
   - { scale: balance, text: "I take a calm look at how it is affecting me." }
