@@ -89,7 +89,7 @@ scales:
     bands:
       - id: low
         from: 1
-        label: "Doubts you’ll manage"
+        label: "Unsure of your abilities"
         meaning: "You often expect new or difficult tasks to be beyond you."
         motifs: [stepping-stones, lantern]
         insight:
@@ -113,7 +113,7 @@ scales:
           goal: { title: "Use my know-how somewhere new", category: growth, perWeek: 1 }
       - id: high
         from: 4
-        label: "Trusts you’ll work it out"
+        label: "Sure you can work it out"
         meaning: "You expect to be equal to most things, including those you have never tried."
         motifs: [boat, windmill]
         insight:
@@ -180,14 +180,14 @@ scales:
         motifs: [tree, cairn]
         insight:
           title: "‘I’ve never been a numbers person’"
-          body: "You know your grain and work with it, which spares you a lot of fruitless self-improvement. Some of those verdicts were reached long ago, though, by a child with one bad teacher. They have stayed true partly because they were never put to a second trial."
+          body: "You know your grain and work with it, which spares you a lot of fruitless self-improvement. Some of those verdicts were reached long ago, though, perhaps by a child having one bad term. They may have stood partly because they were never put to a second trial."
         action:
           title: "Run a three-week trial"
           body: "Take a tiny skill from a field you have written off, like sketching a mug or adding up a bill in your head. Save your first attempt, practise for five minutes at a time, and compare after three weeks. Let the results decide."
           goal: { title: "Five minutes on an ‘I can’t’ skill", category: growth, perWeek: 3 }
       - id: middle
         from: 3
-        label: "Changeable in parts"
+        label: "Sees some room to change"
         meaning: "You think that some things about you can develop, and that others are here to stay."
         motifs: [stepping-stones, tree]
         insight:
@@ -199,7 +199,7 @@ scales:
           goal: { title: "Practise a trait I want more of", category: growth, perWeek: 2 }
       - id: high
         from: 4
-        label: "A work in progress"
+        label: "Confident you can change"
         meaning: "You believe that you can develop almost any side of yourself."
         motifs: [wildflowers, balloon]
         insight:
@@ -242,7 +242,7 @@ scales:
           goal: { title: "Check whether a wish is really mine", category: mind, perWeek: 1 }
       - id: high
         from: 4
-        label: "Knows your own shape"
+        label: "Clear about who you are"
         meaning: "You have a clear, steady sense of who you are and what suits you."
         motifs: [lighthouse, tree]
         insight:
@@ -261,7 +261,7 @@ scales:
     bands:
       - id: low
         from: 1
-        label: "Faces outwards"
+        label: "More doing than analysing"
         meaning: "You are more interested in living your life than in analysing it."
         motifs: [windmill, birds]
         insight:
@@ -328,7 +328,7 @@ scales:
           goal: { title: "Notice my first reaction to a request", category: mind, perWeek: 3 }
       - id: high
         from: 4
-        label: "Follows your inner weather"
+        label: "Follows feelings closely"
         meaning: "You keep close track of your emotions and take them seriously."
         motifs: [waterfall, heron]
         insight:
@@ -347,7 +347,7 @@ scales:
     bands:
       - id: low
         from: 1
-        label: "Body on mute"
+        label: "Body signals arrive late"
         meaning: "Your body’s signals tend to reach you only when they are strong."
         motifs: [jetty, windmill]
         insight:
@@ -359,7 +359,7 @@ scales:
           goal: { title: "Do a quick body check", category: body, perWeek: 5 }
       - id: middle
         from: 2.75
-        label: "Hears your body in the lulls"
+        label: "Body signals heard in the lulls"
         meaning: "You notice your body’s signals when things are quiet, and miss them when you are busy."
         motifs: [reeds, cabin]
         insight:
@@ -376,7 +376,7 @@ scales:
         motifs: [heron, swans]
         insight:
           title: "You know a day before the cold"
-          body: "You can feel what a second coffee does, and tell one kind of tiredness from another. That lets you adjust early, before small needs become big ones. A sensitive instrument also picks up a lot of harmless noise, since healthy bodies twinge and flutter all day long."
+          body: "You can feel what a second coffee does, and tell one kind of tiredness from another. That lets you adjust early, before small needs become big ones. A sensitive instrument also picks up a lot of harmless noise, since healthy bodies have their twinges too. Anything new, severe or lasting is still one for a doctor."
         action:
           title: "Scan for what feels good"
           body: "Attention to the body tends to go looking for trouble. Once a day, send it in search of comfort: warm hands, an easy breath, the pleasant heaviness after a walk. Stay with the best thing you find for a slow count of twenty."
@@ -414,7 +414,7 @@ scales:
           goal: { title: "Ask for help at my planned time", category: career, perWeek: 1 }
       - id: high
         from: 4
-        label: "Your own first resort"
+        label: "Likes to manage alone"
         meaning: "You prefer to handle things yourself and are content in your own company."
         motifs: [boat, cabin]
         insight:
@@ -433,7 +433,7 @@ scales:
     bands:
       - id: low
         from: 1
-        label: "Easy on the outside edge"
+        label: "Little need to fit in"
         meaning: "Being included or left out makes little difference to how you feel."
         motifs: [heron, boat]
         insight:
@@ -497,7 +497,7 @@ scales:
         action:
           title: "Have a last look"
           body: "Get ready with as much care as you like, take one final glance and declare the matter closed until you’re home. On calls, hide your own picture. Leave any photos until the next day, when you’ll mostly see who was there."
-          goal: { title: "One last look, then leave it", category: mind, perWeek: 2 }
+          goal: { title: "Check the mirror once, then leave it", category: mind, perWeek: 2 }
       - id: high
         from: 3.75
         label: "Keenly aware of your look"
@@ -519,7 +519,7 @@ scales:
     bands:
       - id: low
         from: 1
-        label: "Takes direction lightly"
+        label: "Relaxed about being told"
         meaning: "Instructions and advice seldom feel like a threat to your freedom."
         motifs: [reeds, bridge]
         insight:
@@ -540,7 +540,7 @@ scales:
         action:
           title: "Reword it in your head"
           body: "When an order rubs you up the wrong way, restate it as the most tactful person you know would have put it, and respond to that version. If you would still say no, your objection is to the task, and is worth saying aloud."
-          goal: { title: "Answer the request, skip the tone", category: social, perWeek: 2 }
+          goal: { title: "Overlook the tone of a bossy request", category: social, perWeek: 2 }
       - id: high
         from: 3.75
         label: "Digs in when pushed"
@@ -556,14 +556,14 @@ scales:
 
 items:
   - { scale: self-efficacy, text: "Give me a task I have never done, and I expect to get the hang of it." }
-  - { scale: introspection, text: "I like working out why I reacted to something the way I did." }
-  - { scale: belonging, text: "It stings to hear about a get-together that I wasn’t asked to." }
+  - { scale: introspection, text: "After a conversation, I wonder what my part in it says about me." }
+  - { scale: belonging, text: "Being saved a seat means a great deal to me." }
   - { scale: self-esteem, text: "I am someone I would be glad to have as a friend." }
   - { scale: body-awareness, text: "I notice the first signs of tiredness well before I am worn out." }
   - { scale: reactance, text: "Being told to do something puts me off it, even if I had meant to." }
   - { scale: control, text: "How next year goes depends a great deal on what I choose to do." }
   - { scale: clarity, text: "I can quickly tell whether a job, place or pastime would suit me." }
-  - { scale: appearance, text: "I put a good deal of thought into how I look before going out." }
+  - { scale: appearance, text: "I will change clothes more than once to get a look right." }
   - { scale: growth-beliefs, text: "With enough practice, I could get good at things I am poor at now." }
   - { scale: emotional-attention, text: "I check in on my mood several times a day." }
   - { scale: self-sufficiency, text: "My first instinct with a problem is to sort it out alone." }
@@ -571,30 +571,30 @@ items:
   - { scale: clarity, text: "My idea of who I am shifts with whoever I have been spending time with.", reverse: true }
   - { scale: growth-beliefs, text: "My weak spots are built in, and I will always have them.", reverse: true }
   - { scale: appearance, text: "Feeling that I look wrong can spoil an occasion for me." }
-  - { scale: self-efficacy, text: "When something looks complicated, I assume it will be beyond me.", reverse: true }
+  - { scale: self-efficacy, text: "Handed a thick instruction booklet, I look round for someone more capable.", reverse: true }
   - { scale: emotional-attention, text: "I treat my feelings as useful information." }
-  - { scale: reactance, text: "The harder someone tries to persuade me, the more I resist." }
+  - { scale: reactance, text: "A pushy recommendation can put me off a film I might have liked." }
   - { scale: self-esteem, text: "Deep down, I suspect that I matter less than other people.", reverse: true }
   - { scale: introspection, text: "On walks or journeys, my thoughts often turn to what makes me tick." }
   - { scale: self-sufficiency, text: "I like to run even small decisions past somebody.", reverse: true }
-  - { scale: body-awareness, text: "I can feel the effect that different foods or drinks have on me." }
+  - { scale: body-awareness, text: "I can tell real hunger from just fancying a snack." }
   - { scale: control, text: "My life mostly gets decided over my head.", reverse: true }
   - { scale: belonging, text: "I need to feel like one of the gang to be really happy somewhere." }
 
   - { scale: self-esteem, text: "When someone says they like me, I find it easy to believe." }
-  - { scale: body-awareness, text: "I can go for hours without realising that I am cold, thirsty or sitting badly.", reverse: true }
+  - { scale: body-awareness, text: "I can go for hours without realising that I am thirsty.", reverse: true }
   - { scale: self-sufficiency, text: "I happily go to places by myself when I want to see them." }
   - { scale: control, text: "When I am unhappy with a situation, there is usually something I can change." }
   - { scale: introspection, text: "Picking over my own motives bores me.", reverse: true }
-  - { scale: appearance, text: "I check my reflection whenever I get the chance." }
-  - { scale: growth-beliefs, text: "I can change even long-standing parts of my character if I work at them." }
-  - { scale: belonging, text: "I am quite comfortable being the outsider in a group.", reverse: true }
+  - { scale: appearance, text: "In a group photo, I study how I came out before anything else." }
+  - { scale: growth-beliefs, text: "If I set out to become more patient or more daring, I could." }
+  - { scale: belonging, text: "I could drop out of every group I am in and hardly miss them.", reverse: true }
   - { scale: clarity, text: "I could describe myself in a few sentences that would still fit next year." }
   - { scale: reactance, text: "I can take an order without feeling any urge to push back.", reverse: true }
   - { scale: self-efficacy, text: "If I were stranded in a strange town, I would trust myself to sort it out." }
   - { scale: emotional-attention, text: "I can get through a whole day without considering how I feel.", reverse: true }
 
-  - { scale: reactance, text: "Advice that I didn’t ask for makes me bristle." }
+  - { scale: reactance, text: "A ‘Keep off’ sign makes me want to step on the grass." }
   - { scale: control, text: "Things turn out much the same for me whether I make an effort or not.", reverse: true }
   - { scale: emotional-attention, text: "When my mood changes even slightly, I pay attention." }
   - { scale: appearance, text: "Once I am dressed, I forget all about my appearance.", reverse: true }
@@ -602,7 +602,7 @@ items:
   - { scale: self-efficacy, text: "The first snag in a job makes me doubt that I can do it.", reverse: true }
   - { scale: belonging, text: "I keep an eye out for signs that people still want me around." }
   - { scale: clarity, text: "I struggle to tell my own wishes from what others want for me.", reverse: true }
-  - { scale: body-awareness, text: "I can tell exactly where in my body I am holding tension." }
+  - { scale: body-awareness, text: "I shift position at the first hint of stiffness." }
   - { scale: growth-beliefs, text: "If I am bad at something at first, I take it that I lack the gift.", reverse: true }
   - { scale: self-sufficiency, text: "I want someone beside me when I tackle anything new.", reverse: true }
   - { scale: self-esteem, text: "I deserve good things as much as anybody does." }
