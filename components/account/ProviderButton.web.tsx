@@ -12,6 +12,7 @@ export function ProviderButton({ providerName, onPress }: ProviderButtonProps): 
       label={t(`platform.${providerName}`)}
       icon={`logo-${providerName}`}
       variant="tinted"
+      size="compact"
       onPress={onPress}
     />
   );

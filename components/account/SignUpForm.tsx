@@ -32,7 +32,7 @@ export function SignUpForm({
 }: AccountFormProps & { reason: AccountReason }): ReactElement {
   const { t } = useTranslation('account');
   const request = useAccountRequest();
-  const { control, formState, handleSubmit, setFocus } = useForm({
+  const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(signUpSchema),
     defaultValues: { email, password: '', isOldEnough: false, acceptsStorage: false },
   });

@@ -14,6 +14,7 @@ import { SettingsSection } from '@/components/settings/SettingsSection';
 import { getSignInPath } from '@/lib/navigation';
 import { selectIsSessionExpired, useSessionStore } from '@/store/useSessionStore';
 import { reportSaveFailure } from '@/store/useSnackbarStore';
+import { syncWithTimeout } from '@/store/useSyncStore';
 
 export function AccountSettings(): ReactElement {
   const { t } = useTranslation('settings');
