@@ -1,17 +1,22 @@
+import { getSafetyTopic } from '@/core/headline';
 import {
   getLeadingScales,
   getProminence,
   isTotal,
   joinScores,
   LEADING_SCALE_COUNT,
+  rankScales,
   type ScoredScale,
 } from '@/core/ranking';
 import type { Test, TestPack } from '@/core/schemas/content';
 import type { Result, Score } from '@/core/schemas/records';
 
+type ResultOutcome = Pick<Result, 'scores' | 'supportFlags'>;
+
 export interface ResultSummary {
-  /** Present when the test leads with its total. */
-  total?: ScoredScale;
+  /** The scale on which an answer reported fear or harm, or else the total of a test that leads with one. */
+  mainScale?: ScoredScale;
+  /** Never empty without a `mainScale`: if nothing stands out, it holds the leading scales. */
   standouts: ScoredScale[];
 }
 
@@ -33,22 +38,36 @@ export function getMatchingPack(
   return pack?.test.version === testVersion ? pack : undefined;
 }
 
-/** What a Result opens with. A scale that raised a support flag comes first among the standouts. */
-export function getResultSummary(
-  pack: TestPack,
-  { scores, supportFlags }: Pick<Result, 'scores' | 'supportFlags'>,
-): ResultSummary {
+export function isInMiddleBand({ category, band }: ScoredScale): boolean {
+  return category.bands.indexOf(band) === (category.bands.length - 1) / 2;
+}
+
+/** The highest scales of a `top` test. Otherwise those outside their middle band, normed scales first. */
+function rankStandouts(pack: TestPack, scores: Score[]): ScoredScale[] {
+  if (pack.test.lead === 'top') return getLeadingScales(pack, scores);
+  return rankScales(pack, scores)
+    .filter((scale) => !isInMiddleBand(scale))
+    .sort((a, b) => Number(b.category.norms !== undefined) - Number(a.category.norms !== undefined));
+}
+
+/** What a Result opens with. A flagged scale comes first, and nothing stands beside one of fear or harm. */
+export function getResultSummary(pack: TestPack, { scores, supportFlags }: ResultOutcome): ResultSummary {
+  const scales = joinScores(pack, scores);
+  const safetyFlag = supportFlags.find(({ topic }) => topic === getSafetyTopic(supportFlags));
+  const safetyScale = scales.find(({ category }) => category.id === safetyFlag?.categoryId);
+  if (safetyScale) return { mainScale: safetyScale, standouts: [] };
+
   const isFlagged = ({ category }: ScoredScale): boolean =>
     supportFlags.some(({ categoryId }) => categoryId === category.id);
   const leadingScales = getLeadingScales(pack, scores);
-  const candidates = [
-    ...joinScores(pack, scores).filter(isFlagged),
-    ...leadingScales.filter((scale) => !isFlagged(scale)),
-  ];
-  return {
-    total: leadingScales.find(({ category }) => isTotal(category)),
-    standouts: candidates.filter(({ category }) => !isTotal(category)).slice(0, LEADING_SCALE_COUNT),
-  };
+  const total = leadingScales.find(({ category }) => isTotal(category));
+  const standouts = [
+    ...scales.filter(isFlagged),
+    ...rankStandouts(pack, scores).filter((scale) => !isFlagged(scale)),
+  ]
+    .filter(({ category }) => !isTotal(category))
+    .slice(0, LEADING_SCALE_COUNT);
+  return { mainScale: total, standouts: total || standouts.length > 0 ? standouts : leadingScales };
 }
 
 /** Sibling scales are listed by descending sort key. Equal keys keep the pack's order. */
@@ -78,10 +97,10 @@ function sortNodes({ test }: TestPack, nodes: ScaleNode[]): ScaleNode[] {
 }
 
 /** The sections below the summary. They hold every scale except a total that the summary already shows. */
-export function getResultOutline(pack: TestPack, scores: Score[]): OutlineSection[] {
-  const rootNodes = buildRootNodes(pack, scores);
+export function getResultOutline(pack: TestPack, outcome: ResultOutcome): OutlineSection[] {
+  const rootNodes = buildRootNodes(pack, outcome.scores);
   const total = rootNodes.find(({ category }) => isTotal(category));
-  const isTotalInSummary = getLeadingScales(pack, scores).some(({ category }) => isTotal(category));
+  const isTotalInSummary = getResultSummary(pack, outcome).mainScale?.category === total?.category;
   const getGroupNodes = (group: string | undefined): ScaleNode[] =>
     sortNodes(
       pack,

@@ -1,6 +1,7 @@
 import type { Range } from '@/core/answerScales';
 import { getPercentileRank } from '@/core/evidence';
-import { getErrorRange } from '@/core/norms';
+import { getErrorRange, getPercentile } from '@/core/norms';
+import type { ScoredScale } from '@/core/ranking';
 import type { Category, Norms } from '@/core/schemas/content';
 import type { Score } from '@/core/schemas/records';
 import type { TypeAxis } from '@/core/typeAxes';
@@ -74,6 +75,12 @@ export function formatPercentileRank(percentile: number): string {
   return rank.kind === 'above'
     ? t('percentile.above', { percent: rank.percent })
     : t(`percentile.${rank.kind}`);
+}
+
+/** The rank in the sample, or else which way is better, if either is. */
+export function getScaleNote({ score, category: { norms, direction } }: ScoredScale): string | undefined {
+  if (norms) return formatPercentileRank(getPercentile(norms, score.raw));
+  return direction === 'neutral' ? undefined : t(`score.directions.${direction}`);
 }
 
 export function describeErrorRange(score: Score, norms: Norms): string {

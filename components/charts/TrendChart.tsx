@@ -34,7 +34,7 @@ function toY(position: number): number {
 
 export function TrendChart({ points, accent, label }: TrendChartProps): ReactElement {
   const { palette } = useTheme();
-  const { color, wash } = palette.accents[accent];
+  const { color } = palette.accents[accent];
   const toX = (index: number): Percentage => `${((index + 0.5) * 100) / points.length}%`;
 
   return (
@@ -52,7 +52,8 @@ export function TrendChart({ points, accent, label }: TrendChartProps): ReactEle
                 x2={toX(index)}
                 y1={toY(errorRange.min)}
                 y2={toY(errorRange.max)}
-                stroke={wash}
+                stroke={color}
+                strokeOpacity={0.25}
                 strokeWidth={30}
               />
             ),

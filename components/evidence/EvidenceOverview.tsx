@@ -45,7 +45,7 @@ function SourceLink({ citation, url }: { citation: string; url: string }): React
       className="min-h-touch flex-row items-center gap-3"
       onPress={() => openExternalUrl(url)}
     >
-      <AppText variant="detail" tone="action" className="flex-1">
+      <AppText variant="detail" className="flex-1">
         {citation}
       </AppText>
       <Icon name="open-outline" tone="action" size={18} />

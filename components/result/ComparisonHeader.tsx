@@ -13,14 +13,14 @@ import { isHeadlineWithheld } from '@/core/headline';
 import type { Result } from '@/core/schemas/records';
 import { formatResultDate, formatResultTitle } from '@/lib/formatting';
 
-interface ResultTileProps {
+interface ComparedResultProps {
   result: Result;
   history: Result[];
   side: 'earlier' | 'later';
 }
 
 /** Its ring or disc is the legend of the charts below. */
-function ResultTile({ result, history, side }: ResultTileProps): ReactElement {
+function ComparedResult({ result, history, side }: ComparedResultProps): ReactElement {
   const { t } = useTranslation('result');
   const tone = side === 'later' ? result.areaId : 'quiet';
   return (
@@ -68,8 +68,8 @@ export function ComparisonHeader({
     <>
       <SectionTitle title={laterResult.testTitle} link={earlierResults.length > 1 ? pickerLink : undefined} />
       <View className="flex-row gap-2">
-        <ResultTile result={earlierResult} history={history} side="earlier" />
-        <ResultTile result={laterResult} history={history} side="later" />
+        <ComparedResult result={earlierResult} history={history} side="earlier" />
+        <ComparedResult result={laterResult} history={history} side="later" />
       </View>
       {isPickerOpen && (
         <ChoiceSheet

@@ -19,7 +19,7 @@ export function FoldedGroup({ title, nodes, accent }: FoldedGroupProps): ReactEl
   return (
     <RowCard>
       <DisclosureButton {...disclosure}>
-        <DetailRow title={title} detail={nodes.map(({ score }) => score.name).join(' · ')} />
+        <DetailRow title={title} detail={nodes.map(({ score }) => score.name).join(', ')} />
       </DisclosureButton>
       {disclosure.isExpanded &&
         nodes.map((node) => <ScaleRow key={node.category.id} node={node} accent={accent} />)}

@@ -25,7 +25,7 @@ interface ResultListProps {
 function renderDetailCards(result: Result, pack: TestPack | undefined): ReactElement[] {
   if (result.typeCode) return pack ? renderTypeCards(result, pack) : [];
   const matchingPack = getMatchingPack(pack, result);
-  if (matchingPack) return renderOutlineCards(matchingPack, result.scores);
+  if (matchingPack) return renderOutlineCards(result, matchingPack);
   return result.scores.map((score) => (
     <StoredScoreCard key={score.categoryId} score={score} accent={result.areaId} />
   ));

@@ -8,16 +8,14 @@ import { Tag } from '@/components/kit/Tag';
 import { TextLink } from '@/components/kit/TextLink';
 import { DisclosureButton, useDisclosure } from '@/components/result/disclosure';
 import { ScaleBody, ScaleRow, type ScaleNodeProps } from '@/components/result/ScaleRow';
-import { formatNumber, formatScaleValue, isSignedScale } from '@/lib/scoreText';
+import { formatNumber, formatScaleValue, getScaleNote, isSignedScale } from '@/lib/scoreText';
 
 const PREVIEW_PART_COUNT = 3;
 
-function CardHeading({
-  node: { score },
-  accent,
-  isExpanded,
-}: ScaleNodeProps & { isExpanded: boolean }): ReactElement {
+function CardHeading({ node, accent, isExpanded }: ScaleNodeProps & { isExpanded: boolean }): ReactElement {
   const { t } = useTranslation('result');
+  const { score } = node;
+  const note = getScaleNote(node);
   return (
     <>
       <AppText variant="section">{score.name}</AppText>
@@ -32,6 +30,11 @@ function CardHeading({
         </View>
         <Tag label={score.band} accent={accent} />
       </View>
+      {!isExpanded && note !== undefined && (
+        <AppText variant="caption" tone="quiet">
+          {note}
+        </AppText>
+      )}
     </>
   );
 }
@@ -59,7 +62,7 @@ export function ScaleCard({
         <ScaleBody node={node} accent={accent} isExpanded={isExpanded} />
         {!isExpanded && parts.length > 0 && (
           <AppText variant="caption" tone="quiet" className="mt-1">
-            {parts.map(({ score }) => score.name).join(' · ')}
+            {parts.map(({ score }) => score.name).join(', ')}
           </AppText>
         )}
       </View>

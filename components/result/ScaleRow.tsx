@@ -18,7 +18,7 @@ function ScaleDescription({ node: { category, reversedIn } }: { node: ScaleNode 
   const { t } = useTranslation('result');
   const sentences = [
     category.description,
-    `${t(`score.directions.${category.direction}`)}.`,
+    t(`score.directionSentences.${category.direction}`),
     reversedIn && t('score.reversed', { name: reversedIn }),
   ];
   return (

@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/kit/AppText';
 import type { AccentName } from '@/constants/palette';
-import { getPercentile } from '@/core/norms';
 import type { ScoredScale } from '@/core/ranking';
 import type { Score } from '@/core/schemas/records';
-import { formatPercentileRank, formatScore } from '@/lib/scoreText';
+import { formatScore, getScaleNote } from '@/lib/scoreText';
 
 const LINE_CLASSES = 'flex-row flex-wrap items-baseline justify-between gap-x-2';
 
@@ -49,11 +47,6 @@ export function ScoreHeading({
   );
 }
 
-/** Notes the rank in the sample, or else which way is better, if either is. */
 export function ScaleHeading({ scale, accent }: { scale: ScoredScale; accent: AccentName }): ReactElement {
-  const { t } = useTranslation('result');
-  const { norms, direction } = scale.category;
-  const rankNote = norms && formatPercentileRank(getPercentile(norms, scale.score.raw));
-  const directionNote = direction === 'neutral' ? undefined : t(`score.directions.${direction}`);
-  return <ScoreHeading score={scale.score} note={rankNote ?? directionNote} accent={accent} />;
+  return <ScoreHeading score={scale.score} note={getScaleNote(scale)} accent={accent} />;
 }

@@ -10,8 +10,8 @@ import { ScaleBands, ScaleBar } from '@/components/result/scaleCharts';
 import { ScaleHeading } from '@/components/result/ScoreHeading';
 import { TrustLink } from '@/components/result/TrustLink';
 import { getFirstRankedScales, isHeadlineWithheld } from '@/core/headline';
-import type { ScoredScale } from '@/core/ranking';
-import { getResultSummary } from '@/core/resultOutline';
+import { joinScores, type ScoredScale } from '@/core/ranking';
+import { getResultSummary, isInMiddleBand } from '@/core/resultOutline';
 import type { TestPack } from '@/core/schemas/content';
 import type { Result } from '@/core/schemas/records';
 import { formatScore } from '@/lib/scoreText';
@@ -21,40 +21,40 @@ interface SummaryProps {
   pack: TestPack;
 }
 
-interface TotalSummaryProps {
+interface MainScaleSummaryProps {
   result: Result;
-  total: ScoredScale;
+  mainScale: ScoredScale;
   standouts: ScoredScale[];
 }
 
-function StandoutsLabel(): ReactElement {
+function StandoutsLabel({ isTypical }: { isTypical?: boolean }): ReactElement {
   const { t } = useTranslation('result');
   return (
     <View className="-mb-1 -mt-2">
-      <GroupLabel text={t('summary.standouts')} />
+      <GroupLabel text={t(isTypical ? 'summary.typical' : 'summary.standouts')} />
     </View>
   );
 }
 
-function TotalSummary({ result, total, standouts }: TotalSummaryProps): ReactElement {
+function MainScaleSummary({ result, mainScale, standouts }: MainScaleSummaryProps): ReactElement {
   const { t } = useTranslation('result');
   const accent = result.areaId;
   return (
     <>
       <View className="gap-1">
         {isHeadlineWithheld(result) ? (
-          <ScaleHeading scale={total} accent={accent} />
+          <ScaleHeading scale={mainScale} accent={accent} />
         ) : (
           <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
-            <AppText weight="bold">{t('summary.yourScore', { score: formatScore(total.score) })}</AppText>
+            <AppText weight="bold">{t('summary.yourScore', { score: formatScore(mainScale.score) })}</AppText>
             <AppText variant="caption" tone="quiet">
-              {t(`score.directions.${total.category.direction}`)}
+              {t(`score.directions.${mainScale.category.direction}`)}
             </AppText>
           </View>
         )}
-        <ScaleBands scale={total} accent={accent} />
+        <ScaleBands scale={mainScale} accent={accent} />
       </View>
-      <AppText variant="detail">{total.band.meaning}</AppText>
+      <AppText variant="detail">{mainScale.band.meaning}</AppText>
       {standouts.length > 0 && (
         <>
           <StandoutsLabel />
@@ -85,7 +85,7 @@ function StandoutSummary({
 
   return (
     <>
-      <StandoutsLabel />
+      <StandoutsLabel isTypical={joinScores(pack, result.scores).every(isInMiddleBand)} />
       {standouts.map((scale) => (
         <View key={scale.category.id} className="-mb-1.5">
           <ScaleHeading scale={scale} accent={result.areaId} />
@@ -101,17 +101,17 @@ function StandoutSummary({
   );
 }
 
-/** The total or the few scales that stand out. `pack` is of the result's version. */
+/** The main scale or the few scales that stand out. `pack` is of the result's version. */
 export function SummaryCard({ result, pack }: SummaryProps): ReactElement {
-  const { total, standouts } = getResultSummary(pack, result);
+  const { mainScale, standouts } = getResultSummary(pack, result);
   return (
     <Card className="gap-2.5">
-      {total ? (
-        <TotalSummary result={result} total={total} standouts={standouts} />
+      {mainScale ? (
+        <MainScaleSummary result={result} mainScale={mainScale} standouts={standouts} />
       ) : (
         <StandoutSummary result={result} pack={pack} standouts={standouts} />
       )}
-      <TrustLink resultId={result.id} level={(total ?? standouts[0]).category.evidenceLevel} />
+      <TrustLink resultId={result.id} level={(mainScale ?? standouts[0]).category.evidenceLevel} />
     </Card>
   );
 }

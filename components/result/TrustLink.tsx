@@ -11,9 +11,11 @@ import type { EvidenceLevel } from '@/core/schemas/content';
 export function TrustLink({ resultId, level }: { resultId: string; level: EvidenceLevel }): ReactElement {
   const { t } = useTranslation('evidence');
   return (
-    <View className="-mb-3 -mt-1.5 flex-row flex-wrap-reverse items-center justify-between gap-x-2">
+    <View className="-mb-3 -mt-1.5 flex-row flex-wrap items-center justify-between gap-x-2">
       <TextLink label={t('trustTitle')} onPress={() => router.navigate(`/result/${resultId}/evidence`)} />
-      <EvidenceTag level={level} />
+      <View className="min-h-touch shrink flex-row items-center">
+        <EvidenceTag level={level} />
+      </View>
     </View>
   );
 }

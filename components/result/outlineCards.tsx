@@ -11,7 +11,7 @@ import { getEvidenceKind } from '@/core/evidence';
 import { isTotal } from '@/core/ranking';
 import { getResultOutline, type OutlineSection, type ScaleNode } from '@/core/resultOutline';
 import type { TestPack } from '@/core/schemas/content';
-import type { Score } from '@/core/schemas/records';
+import type { Result } from '@/core/schemas/records';
 import { i18n } from '@/lib/i18n';
 
 /** A test with more scales than this shows its groups folded. */
@@ -59,10 +59,10 @@ function renderSection(pack: TestPack, section: OutlineSection, isFirstSection: 
 }
 
 /** The keyed cards of every scale below the summary, as items for a virtualised list. */
-export function renderOutlineCards(pack: TestPack, scores: Score[]): ReactElement[] {
-  const sections = getResultOutline(pack, scores);
+export function renderOutlineCards(result: Result, pack: TestPack): ReactElement[] {
+  const sections = getResultOutline(pack, result);
   const groups = sections.filter((section) => section.kind === 'group');
-  const areGroupsFolded = groups.length > 0 && scores.length > MAX_UNFOLDED_SCALE_COUNT;
+  const areGroupsFolded = groups.length > 0 && result.scores.length > MAX_UNFOLDED_SCALE_COUNT;
   const unfoldedCards = sections
     .filter(({ kind }) => kind !== 'group' || !areGroupsFolded)
     .flatMap((section, index) => renderSection(pack, section, index === 0));

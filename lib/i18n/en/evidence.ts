@@ -59,13 +59,13 @@ export const evidence = {
   scales: {
     title: 'Scale by scale',
     grades: { excellent: 'Excellent', good: 'Good', fair: 'Fair', modest: 'Modest' },
-    normed: '{{grade}} reliability ({{alpha}}), from {{itemCount}} published questions',
+    normed: '{{grade}} reliability ({{alpha}}) · {{itemCount}} questions',
     figures: 'Average {{mean}} · spread (SD) {{standardDeviation}} · standard error {{standardError}}',
     unnormed: '{{itemCount}} questions of our own. Reliability not measured, and no comparison sample.',
   },
   guide: {
     title: 'How to read your scores',
-    linkDetail: 'Bars, bands and error ranges in plain words',
+    linkDetail: 'Bars, bands and error ranges',
     example: 'Example',
     score: {
       title: 'A score is a place on a scale',

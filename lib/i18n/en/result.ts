@@ -13,9 +13,11 @@ export const result = {
   summary: {
     yourScore: 'Your score: {{score}}',
     standouts: 'What stands out most',
-    comparedWith: 'Compared with {{sampleSize, number}} {{sampleName}}.',
-    tied: '{{count}} of these scales are level in first place.',
-    safety: 'What you said about safety matters more than any score below, however mild that score looks.',
+    typical: 'Near the middle throughout',
+    comparedWith:
+      'Compared with {{sampleSize, number}} {{sampleName}}. The tick on each bar is their average.',
+    tied: '{{count}} scales are level in first place.',
+    safety: 'What you said about safety matters more than any score below.',
     notDiagnosis: 'This is not a diagnosis. Only a qualified professional who talks with you can make one.',
   },
   responsePattern: {
@@ -27,9 +29,14 @@ export const result = {
     maximum: 'of {{max}}',
     centred: 'Zero is your own average. Scores above it are the things you put first.',
     directions: {
-      'higher-better': 'More tends to help',
-      'higher-worse': 'Less tends to help',
+      'higher-better': 'Higher is helpful',
+      'higher-worse': 'Lower is easier',
       neutral: 'Neither end is better',
+    },
+    directionSentences: {
+      'higher-better': 'A higher score usually helps.',
+      'higher-worse': 'A lower score usually makes life easier.',
+      neutral: 'Neither end is better.',
     },
     reversed: 'A higher score here lowers your score for {{name}}.',
     errorRange: 'Allowing for error, your score is likely between {{min}} and {{max}}.',
@@ -102,7 +109,7 @@ export const result = {
     },
   },
   links: {
-    title: 'From here',
+    title: 'What next',
     takenOn: 'Taken on {{date}}',
     keep: 'Keep this result',
     keepDetail: 'It is only on this device until you make a free account',
@@ -142,7 +149,7 @@ export const result = {
       steadyTitle: 'No clear change',
       steady:
         'On the {{total}} scales whose reliability is known, every difference is small enough to be measurement error.',
-      changedTitle: '{{changed}} of {{total}} scales moved beyond error',
+      changedTitle: '{{changed}} of {{total}} scales clearly changed',
       changed:
         'A change this large is unlikely to be measurement error alone, though about one scale in twenty will show one by chance. Mood and circumstances can move a score too.',
       partlyUnknown: 'Reliability has not been measured for the other scales, so we can’t say for those.',
