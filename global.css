@@ -6,3 +6,8 @@
 [tabindex="-1"]:focus {
   outline: none;
 }
+
+/* The share card's renderer finds text baselines with an inline image, which Tailwind's reset makes a block. */
+body > div > img {
+  display: inline;
+}

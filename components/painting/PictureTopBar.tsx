@@ -1,22 +1,63 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { RoundButton } from '@/components/kit/RoundButton';
 import { useTheme } from '@/components/kit/theme';
-import { TopBar } from '@/components/kit/TopBar';
+import { PictureChip, PictureChipButton } from '@/components/painting/PictureChip';
+import { ShareButton } from '@/components/painting/ShareButton';
+import type { Result } from '@/core/schemas/records';
+import { goBack } from '@/lib/navigation';
+import { usePaintingRequest } from '@/store/paintings';
 
-/** A TopBar over a picture. Its scrim keeps the status bar legible against any sky. */
-export function PictureTopBar({ trailing }: { trailing?: ReactNode }): ReactElement {
+function PaintingStatus({ result }: { result: Result }): ReactElement | null {
+  const { t } = useTranslation(['painting', 'common']);
+  const { status, retry } = usePaintingRequest(result);
+  switch (status) {
+    case 'ready':
+      return null;
+    case 'pending':
+      return <PictureChip label={t('status.pending')} accent={result.areaId} />;
+    case 'offline':
+      return <PictureChip label={t('status.offline')} icon="cloud-offline" accent="neutral" />;
+    case 'failed':
+      return (
+        <PictureChipButton
+          label={t('common:generationFailed')}
+          icon="refresh"
+          accent="action"
+          onPress={retry}
+        />
+      );
+  }
+}
+
+interface PictureTopBarProps {
+  result: Result;
+  hasShareButton: boolean;
+}
+
+/** Lies over the result's picture. It requests the painting, and shows that request's status between its buttons. */
+export function PictureTopBar({ result, hasShareButton }: PictureTopBarProps): ReactElement {
+  const { t } = useTranslation();
   const { palette } = useTheme();
   const insets = useSafeAreaInsets();
   return (
     <View className="absolute inset-x-0 top-0" style={{ paddingTop: insets.top }}>
+      {/* Keeps the status bar legible against any sky. */}
       <LinearGradient
         colors={[`${palette.page}CC`, `${palette.page}80`, `${palette.page}00`]}
-        style={{ position: 'absolute', top: 0, width: '100%', height: insets.top * 1.5 }}
+        style={{ position: 'absolute', top: 0, left: 0, right: 0, height: insets.top * 1.5 }}
       />
-      <TopBar exit="close" trailing={trailing} />
+      <View className="flex-row items-start gap-2 px-4 py-3">
+        <RoundButton icon="close" label={t('close')} onPress={goBack} />
+        <View aria-live="polite" className="min-h-touch flex-1 items-center justify-center">
+          <PaintingStatus result={result} />
+        </View>
+        <View className="min-w-touch">{hasShareButton && <ShareButton result={result} />}</View>
+      </View>
     </View>
   );
 }

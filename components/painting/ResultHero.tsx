@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Touchable } from '@/components/kit/Touchable';
-import { PictureChips } from '@/components/painting/PictureChips';
 import { PictureTopBar } from '@/components/painting/PictureTopBar';
 import { ResultPicture } from '@/components/painting/ResultPicture';
 import { describeScene } from '@/components/painting/sceneText';
-import { ShareButton } from '@/components/painting/ShareButton';
 import { useAiLabel } from '@/components/painting/useAiLabel';
+import { WhySceneButton } from '@/components/painting/WhySceneButton';
 import { RADII } from '@/constants/metrics';
 import type { Result } from '@/core/schemas/records';
 
@@ -41,8 +40,8 @@ export function ResultHero({ result }: { result: Result }): ReactElement {
       >
         <ResultPicture result={result} onPaintingLoad={onPaintingLoad} />
       </Touchable>
-      <PictureTopBar trailing={!isFlagged && <ShareButton result={result} />} />
-      <PictureChips result={result} isAiPainting={isAiPainting} />
+      <PictureTopBar result={result} hasShareButton={!isFlagged} />
+      <WhySceneButton result={result} isAiPainting={isAiPainting} />
     </View>
   );
 }

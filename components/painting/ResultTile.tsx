@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View, type DimensionValue } from 'react-native';
 
 import { AppText } from '@/components/kit/AppText';
 import { TouchableCard } from '@/components/kit/Card';
 import { PICTURE_ASPECT_RATIO, ResultPicture } from '@/components/painting/ResultPicture';
+import { isHeadlineWithheld } from '@/core/headline';
 import type { Result } from '@/core/schemas/records';
 import { formatDate, formatResultTitle } from '@/lib/formatting';
 
@@ -20,6 +22,7 @@ export const ResultTile = memo(function ResultTile({
   width,
   aspectRatio = PICTURE_ASPECT_RATIO,
 }: ResultTileProps): ReactElement {
+  const { t } = useTranslation();
   return (
     <TouchableCard
       isPadded={false}
@@ -32,7 +35,7 @@ export const ResultTile = memo(function ResultTile({
       </View>
       <View className="grow gap-0.5 p-3">
         <AppText variant="caption" weight="bold" tone={result.areaId}>
-          {result.testTitle}
+          {isHeadlineWithheld(result) ? t(`areas.${result.areaId}`) : result.testTitle}
         </AppText>
         <AppText variant="detail" weight="bold" className="grow">
           {formatResultTitle(result)}

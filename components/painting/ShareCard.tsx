@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/kit/AppText';
 import { PICTURE_ASPECT_RATIO, ResultPicture } from '@/components/painting/ResultPicture';
 import { useAiLabel } from '@/components/painting/useAiLabel';
+import { isHeadlineWithheld } from '@/core/headline';
 import type { ShareCaption } from '@/core/paintings';
 import type { Result } from '@/core/schemas/records';
 
@@ -34,7 +35,7 @@ export function ShareCard({ result, caption, ref }: ShareCardProps): ReactElemen
         <AppText variant="heading" className="text-center">
           {caption?.headline ?? t('share.neutralTitle')}
         </AppText>
-        {caption && (
+        {caption && !isHeadlineWithheld(result) && (
           <AppText variant="detail" tone="quiet" className="text-center">
             {caption.testTitle}
           </AppText>

@@ -1,13 +1,8 @@
-import type { MotifId } from '@/core/motifs';
 import { getResultScene } from '@/core/paintings';
 import type { Result } from '@/core/schemas/records';
 import { i18n } from '@/lib/i18n';
 
 const TYPE_LETTERS = ['E', 'I', 'S', 'N', 'T', 'F', 'J', 'P'] as const;
-
-export function getMotifName(motif: MotifId): string {
-  return i18n.t(`painting:motifs.${motif}`);
-}
 
 /** Puts the landscape rules of composeScene into words. */
 export function describeLandscape({ areaId, typeCode, sceneCues }: Result): string {
@@ -23,7 +18,11 @@ export function describeLandscape({ areaId, typeCode, sceneCues }: Result): stri
 /** The text of "Why this scene?" as one spoken label. */
 export function describeScene(result: Result): string {
   const motifSentences = getResultScene(result).motifs.map(({ motif, trait }) =>
-    i18n.t('painting:why.motif', { motif: getMotifName(motif), trait }),
+    i18n.t('painting:why.motif', {
+      name: i18n.t(`painting:motifs.${motif}.name`),
+      meaning: i18n.t(`painting:motifs.${motif}.meaning`),
+      trait,
+    }),
   );
   return [i18n.t('painting:why.introduction'), ...motifSentences, describeLandscape(result)].join(' ');
 }

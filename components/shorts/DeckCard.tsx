@@ -6,11 +6,12 @@ import { AppText } from '@/components/kit/AppText';
 import { Card } from '@/components/kit/Card';
 import { useTheme } from '@/components/kit/theme';
 import { ResultPicture } from '@/components/painting/ResultPicture';
+import { mixColors } from '@/core/scene/drawing/palettes';
 import type { Result } from '@/core/schemas/records';
 import { moveAccessibilityFocus } from '@/lib/accessibilityFocus';
 
 const styles = StyleSheet.create({
-  pictureFade: { position: 'absolute', bottom: -1, width: '100%', height: '22%' },
+  pictureFade: { position: 'absolute', bottom: -1, left: 0, right: 0, height: '22%' },
 });
 
 interface DeckCardProps {
@@ -31,7 +32,8 @@ interface DeckCardProps {
 export function DeckCard(props: DeckCardProps): ReactElement {
   const { result, title, isCurrent, badge, tag, children, actions, onTextEndLayout } = props;
   const { palette } = useTheme();
-  const { wash } = palette.accents[result.areaId];
+  // Paler than the area's wash, so that a Tag stands out against it.
+  const tint = mixColors(palette.card, palette.accents[result.areaId].wash, 0.4);
   const headingRef = useRef<Text>(null);
 
   useEffect(() => {
@@ -43,12 +45,12 @@ export function DeckCard(props: DeckCardProps): ReactElement {
       <View className="grow" onLayout={({ nativeEvent }) => onTextEndLayout?.(nativeEvent.layout.height)}>
         <View className="min-h-20 grow flex-row items-start justify-end p-3">
           <ResultPicture result={result} isThumbnail />
-          <LinearGradient colors={[`${wash}00`, wash]} style={styles.pictureFade} />
+          <LinearGradient colors={[`${tint}00`, tint]} style={styles.pictureFade} />
           {badge}
         </View>
         <View className="gap-2.5 px-6 pb-5 pt-1">
           <LinearGradient
-            colors={[wash, palette.card]}
+            colors={[tint, palette.card]}
             locations={[0, 0.6]}
             style={StyleSheet.absoluteFill}
           />

@@ -5,6 +5,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { useTheme } from '@/components/kit/theme';
 import { DURATIONS_MS } from '@/constants/metrics';
+import { cancelPressAfterGesture } from '@/lib/cancelPress';
 
 /** A drag becomes a swipe or a vertical scroll by the axis on which it first passes this distance. */
 const ACTIVATION_DISTANCE = 14;
@@ -54,6 +55,7 @@ export function useCarouselPosition(options: CarouselOptions): CarouselPosition 
       const step = isCompleted && Math.abs(offset) > SWIPE_THRESHOLD ? Math.sign(offset) : 0;
       const targetIndex = clamp(currentIndex + step, 0, cardCount - 1);
       position.set(withTiming(targetIndex, timing));
+      scheduleOnRN(cancelPressAfterGesture);
       scheduleOnRN(onIndexChange, targetIndex);
     });
 

@@ -1,27 +1,26 @@
 import { Stack } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { View, type LayoutRectangle } from 'react-native';
 
 import { AppText } from '@/components/kit/AppText';
 import { Screen } from '@/components/kit/Screen';
-import { PictureChips } from '@/components/painting/PictureChips';
 import { PictureTopBar } from '@/components/painting/PictureTopBar';
 import { ResultPicture } from '@/components/painting/ResultPicture';
 import { describeScene } from '@/components/painting/sceneText';
-import { ShareButton } from '@/components/painting/ShareButton';
 import { useAiLabel } from '@/components/painting/useAiLabel';
+import { WhySceneButton } from '@/components/painting/WhySceneButton';
 import { ZoomablePicture } from '@/components/painting/ZoomablePicture';
 import { ResultGate } from '@/components/result/ResultGate';
+import { isHeadlineWithheld } from '@/core/headline';
 import type { Result } from '@/core/schemas/records';
 import { formatDate, formatResultTitle } from '@/lib/formatting';
-
-const styles = StyleSheet.create({ passThrough: { pointerEvents: 'box-none' } });
 
 function PaintingView({ result }: { result: Result }): ReactElement {
   const { t } = useTranslation('painting');
   const { isAiPainting, onPaintingLoad } = useAiLabel(result);
   const [viewport, setViewport] = useState<LayoutRectangle>();
+  const date = formatDate(result.createdAt);
 
   return (
     <Screen edges={['bottom']}>
@@ -33,9 +32,9 @@ function PaintingView({ result }: { result: Result }): ReactElement {
             <ResultPicture result={result} onPaintingLoad={onPaintingLoad} />
           </ZoomablePicture>
         )}
-        <PictureTopBar trailing={<ShareButton result={result} />} />
-        <View className="absolute bottom-3 left-[68px] right-4 items-end" style={styles.passThrough}>
-          <PictureChips result={result} isAiPainting={isAiPainting} />
+        <PictureTopBar result={result} hasShareButton />
+        <View className="absolute bottom-3 right-4 max-w-[72%]">
+          <WhySceneButton result={result} isAiPainting={isAiPainting} />
         </View>
       </View>
       <View className="p-4">
@@ -43,7 +42,7 @@ function PaintingView({ result }: { result: Result }): ReactElement {
           {formatResultTitle(result)}
         </AppText>
         <AppText variant="detail" tone="quiet" className="text-center">
-          {t('testAndDate', { test: result.testTitle, date: formatDate(result.createdAt) })}
+          {isHeadlineWithheld(result) ? date : t('testAndDate', { test: result.testTitle, date })}
         </AppText>
       </View>
     </Screen>

@@ -4,7 +4,7 @@ export const shorts = {
   readCount: '{{completed}} of {{total}} read',
   previous: 'Previous Short',
   next: 'Next Short',
-  swipeHint: 'Swipe, or use the arrows',
+  swipeHint: 'Swipe to turn',
   kinds: { insight: 'Insight', action: 'Action' },
   kindAndBand: '{{kind}} · {{band}}',
   read: 'Read',
