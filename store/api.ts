@@ -1,5 +1,8 @@
+import { CancelledError } from '@tanstack/react-query';
+
 import { createApiClient, type ApiClient } from '@/lib/api/apiClient';
 import { ApiError, getApiErrorCode } from '@/lib/api/ApiError';
+import { RepositoryClosedError } from '@/lib/records/RecordRepository';
 import { getServices } from '@/lib/services';
 import { useSessionStore } from '@/store/useSessionStore';
 
@@ -24,7 +27,9 @@ export function getApi(): ApiClient {
   };
 }
 
-/** Background work fails quietly when the server is unreachable. Anything else is a defect worth reporting. */
+/** Background work fails quietly when the server is unreachable or the session ends. Anything else is a defect. */
 export function reportUnexpectedError(error: unknown): void {
-  if (!(error instanceof ApiError)) getServices().crashReporter.recordError(error);
+  const isExpected =
+    error instanceof ApiError || error instanceof RepositoryClosedError || error instanceof CancelledError;
+  if (!isExpected) getServices().crashReporter.recordError(error);
 }

@@ -81,5 +81,5 @@ function ProfileForm({ user }: { user: User }): ReactElement {
 
 export default function ProfileScreen(): ReactElement {
   const user = useSessionStore((state) => state.user);
-  return user ? <ProfileForm key={user.id} user={user} /> : <NotFoundScreen />;
+  return user ? <ProfileForm user={user} /> : <NotFoundScreen />;
 }

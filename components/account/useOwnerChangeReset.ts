@@ -3,7 +3,7 @@ import { useEffect, useRef } from 'react';
 import { resetNavigation } from '@/lib/navigation';
 import { useSessionStore } from '@/store/useSessionStore';
 
-/** Unmounts an account's screens when it leaves the device. A guest's stay, since their records join the account. */
+/** Empties the stack when an account leaves the device, after OwnerScope has unmounted its screens. */
 export function useOwnerChangeReset(): void {
   const userId = useSessionStore(({ user }) => user?.id);
   const previousUserId = useRef(userId);

@@ -1,6 +1,6 @@
 import { router, useIsFocused, useNavigation } from 'expo-router';
 import { CommonActions, type NavigationAction, type NavigationState } from 'expo-router/react-navigation';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
 import { useSessionStore } from '@/store/useSessionStore';
 
@@ -23,11 +23,7 @@ function createStackReset(state: NavigationState): NavigationAction {
 export function useReturnAfterSignIn(returnPath: string): void {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const { user, token } = useSessionStore();
-  const [initialUserId] = useState(user?.id);
-  // When one account replaces another, useOwnerChangeReset navigates instead.
-  const isSamePerson = initialUserId === undefined || initialUserId === user?.id;
-  const shouldReturn = isFocused && token !== undefined && isSamePerson;
+  const hasLiveSession = useSessionStore(({ token }) => token !== undefined);
 
   const leaveAccount = useEffectEvent(() => {
     navigation.dispatch(createStackReset);
@@ -35,6 +31,6 @@ export function useReturnAfterSignIn(returnPath: string): void {
   });
 
   useEffect(() => {
-    if (shouldReturn) leaveAccount();
-  }, [shouldReturn]);
+    if (isFocused && hasLiveSession) leaveAccount();
+  }, [isFocused, hasLiveSession]);
 }

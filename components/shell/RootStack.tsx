@@ -1,6 +1,7 @@
 import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 
+import { OwnerScope } from '@/components/account/OwnerScope';
 import { useOwnerChangeReset } from '@/components/account/useOwnerChangeReset';
 import { useTheme } from '@/components/kit/theme';
 
@@ -22,7 +23,10 @@ export function RootStack(): ReactElement {
 
   return (
     <ThemeProvider value={navigationTheme}>
-      <Stack screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }} />
+      <Stack
+        screenLayout={({ children }) => <OwnerScope>{children}</OwnerScope>}
+        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
+      />
     </ThemeProvider>
   );
 }

@@ -13,6 +13,8 @@ import { withStorageLock } from '@/lib/storage/storageLock';
 
 const INITIAL_SYNC_STATE: SyncState = { cursor: 0, clockOffsetMs: 0 };
 
+export class RepositoryClosedError extends Error {}
+
 export interface RepositoryOptions {
   storage: KeyValueStorage;
   ownerId: string;
@@ -80,7 +82,7 @@ export class RecordRepository {
   transact<T>(operation: (transaction: RecordTransaction) => Promise<T>): Promise<T> {
     const { storage, getDeviceTime } = this.options;
     return withStorageLock(async () => {
-      if (this.isClosed) throw new Error('RecordRepository is closed');
+      if (this.isClosed) throw new RepositoryClosedError('RecordRepository is closed');
       const transaction = new RecordTransaction(storage, this.recordPrefix, getDeviceTime(), this.syncState);
       const outcome = await operation(transaction);
       await this.commit(transaction);

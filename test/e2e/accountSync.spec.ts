@@ -185,3 +185,16 @@ test('a phone wipes itself and says why after its account is deleted elsewhere',
   await expect(page.locator('[role=main]')).toHaveCount(1);
   expect(await readStorageText(page)).not.toContain(account.user.id);
 });
+
+test('sign-out in one tab closes an edited form in another', async ({ page, server }) => {
+  await openSignedIn(page, await createAccount(server));
+  const secondTab = await page.context().newPage();
+  await secondTab.goto('/goal/new');
+  await secondTab.getByRole('textbox').first().fill('Unsaved');
+  await requestSignOut(page);
+  await pressDialogButton(page, 'Sign out');
+
+  await expect(getText(page, /^See yourself clearly/)).toBeVisible();
+  await expect(getText(secondTab, /^See yourself clearly/)).toBeVisible();
+  await expect(secondTab.locator('[role=main]')).toHaveCount(1);
+});

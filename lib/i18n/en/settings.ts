@@ -49,9 +49,9 @@ export const settings = {
   },
   deletion: {
     label: 'Delete account',
-    title: 'Delete your account?',
+    title: 'Delete account?',
     message:
-      'Your answers, results, goals and notes will be deleted from Tarn and from all your phones. This can’t be undone.\n\nIt doesn’t cancel a subscription. If you have one, cancel it in the App Store or Google Play.',
+      'Your answers, results, goals and notes will be deleted everywhere. This can’t be undone.\n\nIt doesn’t cancel a subscription. If you have one, cancel it in the App Store or Google Play.',
     confirm: 'Delete for good',
     signInFirst: 'Sign in again first',
     offline: 'You seem to be offline. Connect, then try deleting again.',
