@@ -1,7 +1,7 @@
 import { getProminence, joinScores, type ScoredScale } from '@/core/ranking';
 import type { GoalTemplate, Short, Test, TestPack } from '@/core/schemas/content';
-import type { Goal, Result } from '@/core/schemas/records';
-import { selectShorts } from '@/core/shorts';
+import type { Goal } from '@/core/schemas/records';
+import { selectShorts, type ResultOutcome } from '@/core/shorts';
 
 const SUGGESTED_ACTION_COUNT = 4;
 
@@ -24,8 +24,6 @@ export interface RankedAction extends Action {
   bandLabel: string;
   priority: number;
 }
-
-type ResultOutcome = Pick<Result, 'scores' | 'supportFlags'>;
 
 export function toAction({ id, goal }: Short): Action | undefined {
   return goal && { shortId: id, template: goal };

@@ -9,7 +9,7 @@ export interface ResultShortProgress {
   completed: StampedMap<true>;
 }
 
-type ResultOutcome = Pick<Result, 'scores' | 'supportFlags'>;
+export type ResultOutcome = Pick<Result, 'scores' | 'supportFlags'>;
 
 export function getBandShorts(
   pack: TestPack,

@@ -1,5 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 
 import { AppText } from '@/components/kit/AppText';
 import { PillButton } from '@/components/kit/PillButton';
@@ -22,8 +23,8 @@ export function ActionPlanSheet({ result, pack, onClose }: ActionPlanSheetProps)
   const actions = useMemo(() => suggestActions(pack, result), [pack, result]);
 
   const addAction = async (action: Action): Promise<void> => {
-    const isAdded = await addToPlan(action, result.id);
-    // The sheet would cover the Account screen or the failure message.
+    // The sheet covers the snackbar and the Account screen, so it speaks a success and closes on anything else.
+    const isAdded = await addToPlan(action, result.id, AccessibilityInfo.announceForAccessibility);
     if (!isAdded) onClose();
   };
   const showPlan = (): void => {

@@ -13,6 +13,7 @@ import { InactiveGoalsLink } from '@/components/plan/InactiveGoalsLink';
 import { ReminderBanner } from '@/components/plan/ReminderBanner';
 import { SuggestionHint } from '@/components/plan/SuggestionHint';
 import { WeekSelector } from '@/components/plan/WeekSelector';
+import { SyncIndicator } from '@/components/sync/SyncIndicator';
 import { PAGE_GUTTER } from '@/constants/metrics';
 import { summariseWeek } from '@/core/checkIns';
 import { GOAL_CATEGORIES } from '@/core/goals';
@@ -62,7 +63,11 @@ export function ActivePlan({ goals }: { goals: Goal[] }): ReactElement {
 
   return (
     <>
-      <TabHeader title={t('title')} subtitle={t('summary', { done: doneCount, count: targetCount, week })} />
+      <TabHeader
+        title={t('title')}
+        subtitle={t('summary', { done: doneCount, count: targetCount, week })}
+        status={<SyncIndicator />}
+      />
       <GoalSectionList
         sections={sections}
         renderGoal={(goal) => <GoalCard goal={goal} date={date} screen="plan" />}

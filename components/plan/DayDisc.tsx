@@ -32,7 +32,7 @@ export function DayDisc({ text, icon, accent, variant }: DayDiscProps): ReactEle
   return (
     <View
       aria-hidden
-      className="h-9 w-9 items-center justify-center rounded-full border-[1.5px]"
+      className="h-9 w-9 items-center justify-center overflow-hidden rounded-full border-[1.5px]"
       style={{ backgroundColor: fill, borderColor: outline }}
     >
       {icon ? (

@@ -14,7 +14,11 @@ import { reportSaveFailure, showSnackbar } from '@/store/useSnackbarStore';
  * Resolves with whether the goal was added. A guest is sent to Account instead,
  * and /goal/add repeats the call once they have signed in.
  */
-export async function addToPlan(action: Action, resultId: string): Promise<boolean> {
+export async function addToPlan(
+  action: Action,
+  resultId: string,
+  announceSuccess = (text: string): void => showSnackbar({ text }),
+): Promise<boolean> {
   if (getCurrentTier() === 'guest') {
     router.navigate(getGuestAddPath(resultId, action.shortId));
     return false;
@@ -26,7 +30,7 @@ export async function addToPlan(action: Action, resultId: string): Promise<boole
     return false;
   }
   playHaptic('completion');
-  showSnackbar({ text: i18n.t('plan:actions.added') });
+  announceSuccess(i18n.t('plan:actions.added'));
   return true;
 }
 
