@@ -1,5 +1,5 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 
 import { PackGate } from '@/components/library/PackGate';
 import { getAccess, getTestPath } from '@/components/library/testAccess';
@@ -14,9 +14,10 @@ interface TestGateProps {
 }
 
 function AccessGate({ test, children }: TestGateProps & { test: TestSummary }): ReactElement {
-  // Read once: finishing an attempt begun under premium must not lock the screen before its Result opens.
   const [attemptState] = useState(() => readAttemptState(test));
-  const access = getAccess(test, useTier(), attemptState);
+  const tier = useTier();
+  // Memoised: finishing an attempt begun under premium must not lock the screen before its Result opens.
+  const access = useMemo(() => getAccess(test, tier, readAttemptState(test)), [test, tier]);
   if (access !== 'open') return <Redirect href={getTestPath(test.id, access)} />;
 
   return (
