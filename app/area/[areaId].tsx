@@ -38,11 +38,11 @@ export default function AreaReviewScreen(): ReactElement {
               link={{ label: t('results.seeAll'), onPress: () => router.navigate(`/gallery?area=${areaId}`) }}
             />
             <AreaResults results={results} />
+            <GuideEntry areaId={progress.areaId} />
             <SectionTitle title={t('shorts.title')} />
             {[...getCompletedTestIds(results)].map((testId) => (
               <ShortGroup key={testId} results={results.filter((result) => result.testId === testId)} />
             ))}
-            <GuideEntry areaId={progress.areaId} />
           </>
         )}
         <NextAreaTest tests={tests} results={results} />

@@ -1,11 +1,10 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RoundButton } from '@/components/kit/RoundButton';
-import { useTheme } from '@/components/kit/theme';
+import { StatusBarScrim } from '@/components/kit/StatusBarScrim';
 import { PictureChip, PictureChipButton } from '@/components/painting/PictureChip';
 import { ShareButton } from '@/components/painting/ShareButton';
 import type { Result } from '@/core/schemas/records';
@@ -42,15 +41,10 @@ interface PictureTopBarProps {
 /** Lies over the result's picture. It requests the painting, and shows that request's status between its buttons. */
 export function PictureTopBar({ result, hasShareButton }: PictureTopBarProps): ReactElement {
   const { t } = useTranslation();
-  const { palette } = useTheme();
   const insets = useSafeAreaInsets();
   return (
     <View className="absolute inset-x-0 top-0" style={{ paddingTop: insets.top }}>
-      {/* Keeps the status bar legible against any sky. */}
-      <LinearGradient
-        colors={[`${palette.page}CC`, `${palette.page}80`, `${palette.page}00`]}
-        style={{ position: 'absolute', top: 0, left: 0, right: 0, height: insets.top * 1.5 }}
-      />
+      <StatusBarScrim />
       <View className="flex-row items-start gap-2 px-4 py-3">
         <RoundButton icon="close" label={t('close')} onPress={goBack} />
         <View aria-live="polite" className="min-h-touch flex-1 items-center justify-center">
