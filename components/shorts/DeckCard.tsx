@@ -35,9 +35,12 @@ export function DeckCard(props: DeckCardProps): ReactElement {
   // Paler than the area's wash, so that a Tag stands out against it.
   const tint = mixColors(palette.card, palette.accents[result.areaId].wash, 0.4);
   const headingRef = useRef<Text>(null);
+  const wasCurrentRef = useRef(isCurrent);
 
+  // Only after a turn: on opening, moving the focus would take a screen reader past the support card.
   useEffect(() => {
-    if (isCurrent) moveAccessibilityFocus(headingRef.current);
+    if (isCurrent && !wasCurrentRef.current) moveAccessibilityFocus(headingRef.current);
+    wasCurrentRef.current = isCurrent;
   }, [isCurrent]);
 
   return (

@@ -34,6 +34,7 @@ class FakePainter {
 }
 
 const test = base.extend<{ painter: FakePainter; account: TestAccount }>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern
   painter: ({}, provide) => provide(new FakePainter()),
   serverOptions: ({ painter }, provide) => provide({ services: { painter } }),
   account: async ({ server }, provide) => provide(await createAccount(server)),
@@ -131,13 +132,14 @@ test('a painting reaches another device without a second AI request', async ({
 test('AI requests hold only the area, band labels and type code', async ({ page, account }) => {
   const typeResult = await seedResult(account, 'type');
   const burnoutResult = await seedResult(account, 'burnout', { daysAgo: 1 });
-  const requestBodies: unknown[] = [];
+  // A set, because each poll repeats its request.
+  const requestBodies = new Set<string>();
   page.on('request', (request) => {
-    if (request.url().includes('/ai/')) requestBodies.push(request.postDataJSON());
+    if (request.url().includes('/ai/')) requestBodies.add(String(request.postData()));
   });
   await openSignedIn(page, account);
   await expect
-    .poll(() => requestBodies)
+    .poll(() => [...requestBodies].map((body) => JSON.parse(body)))
     .toStrictEqual([
       { area: 'personality', bandLabels: typeResult.scores.map(({ band }) => band), typeCode: 'INFJ' },
       { area: 'career', bandLabels: burnoutResult.sceneCues.map(({ label }) => label) },
@@ -172,7 +174,9 @@ test('the share card is previewed, then downloaded as an image', async ({ page, 
   await expect(page.getByTestId('share-card')).toContainText(/INFJ.*The Lantern Keeper.*Tarn/);
   await auditScreen(page, 'painting-share');
   const [download] = await Promise.all([page.waitForEvent('download'), getButton(page, 'Share').click()]);
-  expect(await sharp(await download.path()).metadata()).toMatchObject({ format: 'png', width: 356 });
+  const previewBox = await page.getByTestId('share-card').boundingBox();
+  const metadata = await sharp(await download.path()).metadata();
+  expect(metadata).toMatchObject({ format: 'png', width: previewBox?.width });
 });
 
 test('the share card of a mental test names neither the test nor its band', async ({ page, account }) => {

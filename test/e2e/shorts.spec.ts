@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { selectShorts } from '@/core/shorts';
+import { MINUTE_MS } from '@/server/durations';
 import { getButton, getText, openSignedIn } from '@/test/e2e/support/appActions';
 import { auditScreen } from '@/test/e2e/support/auditScreen';
 import { expect, test } from '@/test/e2e/support/fixtures';
@@ -95,7 +96,7 @@ test('a card that is passed over or only adjacent stays unread', async ({ page, 
   await openSignedIn(page, account, path);
   await expect(getReadBadge(page)).toBeVisible();
   // With timers paused, a slow machine cannot leave the second card in view for too long.
-  await page.clock.pauseAt(Date.now() + READING_TIME_MS);
+  await page.clock.pauseAt(Date.now() + MINUTE_MS);
   await page.keyboard.press('ArrowRight');
   await expect(getCurrentCard(page)).toContainText(shorts[1].title);
   await page.keyboard.press('ArrowRight');
@@ -132,6 +133,15 @@ test('a swipe turns the card without pressing the button under it', async ({ pag
   await swipeFrom(getCurrentCard(page), 160);
   await expect(getText(page, '2 of 3')).toBeVisible();
   await expect(getButton(page, 'Add to plan')).toBeVisible();
+});
+
+test('focus moves to a card’s title after a turn, and not on opening', async ({ page, server }) => {
+  const account = await createAccount(server);
+  const { shorts, path } = await seedShorts(account, 'anxiety', () => 3);
+  await openSignedIn(page, account, path);
+  await expect(page.getByRole('heading', { name: shorts[0].title })).not.toBeFocused();
+  await getButton(page, 'Next Short').click();
+  await expect(page.getByRole('heading', { name: shorts[1].title })).toBeFocused();
 });
 
 test('the inventory’s deck can be browsed by chapter', async ({ page, server }) => {
