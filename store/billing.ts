@@ -57,9 +57,16 @@ export async function buyPlan(planId: string): Promise<PurchaseStatus> {
   return entitlement.isPremium ? 'active' : billing.buy(planId).catch(handlePurchaseError);
 }
 
-/** Never rejects. */
-export function restorePurchase(): Promise<PurchaseStatus> {
-  return getServices().billing.restore().catch(handlePurchaseError);
+/** Also finds a purchase that the account made in another device's store. Never rejects. */
+export async function restorePurchase(): Promise<PurchaseStatus> {
+  const { billing } = getServices();
+  try {
+    const outcome = await billing.restore();
+    if (outcome !== 'inactive') return outcome;
+    return (await billing.getEntitlement()).isPremium ? 'active' : 'inactive';
+  } catch (error) {
+    return handlePurchaseError(error);
+  }
 }
 
 /** Picks up a renewal while the app stays open. A failed request leaves the stored entitlement unchanged. */

@@ -12,19 +12,18 @@ import { Screen, ScreenBody } from '@/components/kit/Screen';
 import { TopBar } from '@/components/kit/TopBar';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { SupportCard } from '@/components/support/SupportCard';
-import { isAreaId } from '@/core/areas';
+import { SessionExpiredNotice } from '@/components/sync/SessionExpiredNotice';
+import { isAreaId, type AreaId } from '@/core/areas';
 import { createNoteInput, findCurrentNote, listSupportFlags } from '@/core/notes';
-import { useNotes } from '@/store/notes';
+import { getGuidePath } from '@/lib/navigation';
+import { useGenerationState, useNotes } from '@/store/notes';
 import { useResults } from '@/store/results';
 
-export default function GuideScreen(): ReactElement {
+function AreaGuide({ areaId }: { areaId: AreaId }): ReactElement {
   const { t } = useTranslation('guide');
-  const { area } = useLocalSearchParams();
   const results = useResults();
   const notes = useNotes();
-  const areaId = area ?? results.at(0)?.areaId ?? 'personality';
-  if (!isAreaId(areaId)) return <NotFoundScreen />;
-
+  const { isPending } = useGenerationState(areaId);
   const input = createNoteInput(areaId, results);
   const note = findCurrentNote(notes, areaId);
   const savedNotesButton = (
@@ -38,14 +37,16 @@ export default function GuideScreen(): ReactElement {
   return (
     <Screen>
       <TopBar title={t('title')} trailing={savedNotesButton} />
-      <ScreenBody>
+      {/* The key resets the scroll position, which brings a new note into view. */}
+      <ScreenBody key={String(isPending)}>
+        <SessionExpiredNotice returnPath={getGuidePath(areaId)} />
         <AreaPicker areaId={areaId} onChange={(id) => router.setParams({ area: id })} />
         {input ? (
           <>
             <SupportCard
               flags={listSupportFlags(results, [...input.resultIds, ...(note?.resultIds ?? [])])}
             />
-            <CurrentNote areaId={areaId} note={note} />
+            <CurrentNote areaId={areaId} note={note} isPending={isPending} />
             <RequestPreview request={input.request} />
           </>
         ) : (
@@ -55,4 +56,11 @@ export default function GuideScreen(): ReactElement {
       {input && <GuideActions input={input} note={note} />}
     </Screen>
   );
+}
+
+export default function GuideScreen(): ReactElement {
+  const { area } = useLocalSearchParams();
+  const latestResult = useResults().at(0);
+  const areaId = area ?? latestResult?.areaId ?? 'personality';
+  return isAreaId(areaId) ? <AreaGuide areaId={areaId} /> : <NotFoundScreen />;
 }

@@ -8,12 +8,16 @@ import { PendingNoteCard } from '@/components/guide/PendingNoteCard';
 import { DetailRow } from '@/components/kit/DetailRow';
 import type { AreaId } from '@/core/areas';
 import type { AiNote } from '@/core/schemas/records';
-import { useGenerationState } from '@/store/notes';
+
+interface CurrentNoteProps {
+  areaId: AreaId;
+  note: AiNote | undefined;
+  isPending: boolean;
+}
 
 /** The area's note, its placeholder during generation, or an introduction before the first. */
-export function CurrentNote({ areaId, note }: { areaId: AreaId; note: AiNote | undefined }): ReactElement {
+export function CurrentNote({ areaId, note, isPending }: CurrentNoteProps): ReactElement {
   const { t } = useTranslation('guide');
-  const { isPending } = useGenerationState(areaId);
   if (isPending) return <PendingNoteCard areaId={areaId} />;
   if (note) return <NoteCard note={note} onDelete={() => confirmAndDeleteNote(note.id)} />;
   return (

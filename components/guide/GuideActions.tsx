@@ -13,10 +13,14 @@ import type { NoteInput } from '@/core/notes';
 import type { AiNote } from '@/core/schemas/records';
 import { useGenerationState, type GenerationFailure } from '@/store/notes';
 import { useTier } from '@/store/useSessionStore';
+import { useSyncStore } from '@/store/useSyncStore';
 
 function useHint(failure: GenerationFailure | undefined, hasUnsavedNote: boolean): string | undefined {
   const { t } = useTranslation('guide');
   const tier = useTier();
+  const isDeviceOnline = useSyncStore((state) => state.isDeviceOnline);
+  if (!isDeviceOnline) return t('offline');
+  if (failure === 'error') return undefined;
   if (tier === 'guest') return t('guestAllowance');
   if (tier === 'free' && failure === 'daily_limit') return t('limitReached');
   if (hasUnsavedNote) return t('note.unsaved');
@@ -35,7 +39,7 @@ export function GuideActions({ input, note }: { input: NoteInput; note: AiNote |
       {failure === 'error' && (
         <Notice isAlert icon="rainy" accent="caution" text={t('common:generationFailed')} />
       )}
-      {failure !== 'error' && hint !== undefined && (
+      {hint !== undefined && (
         <AppText variant="detail" tone="quiet" className="text-center">
           {hint}
         </AppText>

@@ -5,7 +5,7 @@ export function createBillingService({ backend }: BillingOptions): BillingServic
   return {
     getPlans: async () => [],
     buy: () => Promise.reject(new Error('buy is not supported on the web')),
-    restore: async () => ((await backend.fetchEntitlement()).isPremium ? 'active' : 'inactive'),
+    restore: async () => 'inactive',
     getEntitlement: () => backend.fetchEntitlement(),
   };
 }

@@ -2,7 +2,7 @@ export const paywall = {
   headings: {
     general: {
       title: 'Go further with Premium',
-      message: 'More ways to see yourself, and to grow from there.',
+      message: 'More ways to see yourself clearly.',
     },
     test: { message: 'This test is part of Premium.' },
     shorts: {
@@ -21,11 +21,11 @@ export const paywall = {
     tests_other: '{{count}} more tests',
     testsDetail: '{{count}} more scores to explore',
     shorts: 'Every Short of every result',
-    shortsDetail: 'Beyond the first {{count}}, which are free',
+    shortsDetail: 'The free plan has the first {{count}}',
     notes: 'More AI Guide notes',
-    notesDetail: 'Beyond the free {{count}} a day',
+    notesDetail: 'The free plan has {{count}} a day',
   },
-  alwaysFree: '{{count}} tests, your paintings, your plan and all articles stay free.',
+  alwaysFree: 'Always free: {{count}} tests, paintings, goals and articles.',
   plans: {
     label: 'Plans',
     saving: 'Save {{percent}}%',
