@@ -1,7 +1,9 @@
 import 'tsx/cjs';
 
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 
+import { BLOCKED_ANDROID_PERMISSIONS } from './androidPermissions';
 import { PALETTES } from './constants/palette';
 import { FIREBASE_FILES, hasFirebaseFiles } from './firebaseFiles';
 
@@ -34,11 +36,7 @@ const config: ExpoConfig = {
       monochromeImage: './assets/images/monochrome-icon.png',
       backgroundColor: light.page,
     },
-    blockedPermissions: [
-      'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
-      'android.permission.SYSTEM_ALERT_WINDOW',
-    ],
+    blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
   },
   web: { bundler: 'metro', output: 'single', favicon: './assets/images/favicon.png' },
   plugins: [
@@ -96,4 +94,14 @@ function addCrashlytics(baseConfig: ExpoConfig): ExpoConfig {
   };
 }
 
-export default addCrashlytics(addGoogleSignIn(config));
+/** The plugins add both entitlements unconditionally. Reminders are local, so the app never uses push. */
+function removeUnusedEntitlements(baseConfig: ExpoConfig): ExpoConfig {
+  return withEntitlementsPlist(baseConfig, (modConfig) => {
+    const entitlements = modConfig.modResults;
+    delete entitlements['aps-environment'];
+    if (env.EXPO_PUBLIC_APPLE_SIGN_IN !== 'true') delete entitlements['com.apple.developer.applesignin'];
+    return modConfig;
+  });
+}
+
+export default removeUnusedEntitlements(addCrashlytics(addGoogleSignIn(config)));
