@@ -1,6 +1,7 @@
 import { getLeadingScales, isTotal, joinScores, type ScoredScale } from '@/core/ranking';
 import type { TestPack } from '@/core/schemas/content';
 import type { Result, Score } from '@/core/schemas/records';
+import type { ResultOutcome } from '@/core/shorts';
 import { getSupportTopics, type SupportFlag, type SupportTopic } from '@/core/support';
 
 export const HEADLINE_SEPARATOR = ' · ';
@@ -38,10 +39,7 @@ export function getFirstRankedScales(pack: TestPack, scores: Score[]): ScoredSca
  * The band label that stands for a result. It is the test's title where any label would mislead:
  * after an answer of fear or harm, or when many scales tie for first and there is no total.
  */
-export function getHeadline(
-  pack: TestPack,
-  { scores, supportFlags }: Pick<Result, 'scores' | 'supportFlags'>,
-): string {
+export function getHeadline(pack: TestPack, { scores, supportFlags }: ResultOutcome): string {
   if (getSafetyTopic(supportFlags)) return pack.test.title;
   const labels = getFirstRankedScales(pack, scores).map(({ band }) => band.label);
   if (labels.length <= MAX_HEADLINE_LABEL_COUNT) return labels.join(HEADLINE_SEPARATOR);

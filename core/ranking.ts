@@ -27,8 +27,9 @@ function getLevel(score: Score, category: Category, band: Band): number {
 
 /** Omits scores whose category or band the pack no longer has. */
 export function joinScores(pack: TestPack, scores: Score[]): ScoredScale[] {
+  const categoriesById = new Map(pack.categories.map((category) => [category.id, category]));
   return scores.flatMap((score) => {
-    const category = pack.categories.find(({ id }) => id === score.categoryId);
+    const category = categoriesById.get(score.categoryId);
     const band = category?.bands.find(({ id }) => id === score.bandId);
     return category && band ? [{ score, category, band, level: getLevel(score, category, band) }] : [];
   });

@@ -10,8 +10,7 @@ import {
 } from '@/core/ranking';
 import type { Test, TestPack } from '@/core/schemas/content';
 import type { Result, Score } from '@/core/schemas/records';
-
-type ResultOutcome = Pick<Result, 'scores' | 'supportFlags'>;
+import type { ResultOutcome } from '@/core/shorts';
 
 export interface ResultSummary {
   /** The scale on which an answer reported fear or harm, or else the total of a test that leads with one. */

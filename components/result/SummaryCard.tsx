@@ -80,7 +80,7 @@ function StandoutSummary({
   const notes = [
     tiedCount > 1 && t('summary.tied', { count: tiedCount }),
     pack.test.isCentred && t('score.centred'),
-    norms && t('summary.comparedWith', { sampleName: norms.sampleName, sampleSize: norms.sampleSize }),
+    norms && t('summary.comparedWith', { sampleName: norms.sampleName }),
   ].filter(Boolean);
 
   return (

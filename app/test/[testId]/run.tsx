@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { PillButton } from '@/components/kit/PillButton';
 import { Screen, ScreenFooter } from '@/components/kit/Screen';
 import { TestGate } from '@/components/library/TestGate';
+import { useResultWarmUp } from '@/components/result/useResultWarmUp';
 import { ItemPage } from '@/components/runner/ItemPage';
 import { RunnerHeader } from '@/components/runner/RunnerHeader';
 import { SectionBreak } from '@/components/runner/SectionBreak';
@@ -29,6 +30,7 @@ function TestRunner({ pack }: { pack: TestPack }): ReactElement {
   // Never passes the first unanswered item.
   const showNext = (): void => showItem(Math.min(itemIndex + 1, getResumeIndex(attempt, test.itemCount)));
 
+  useResultWarmUp(pack, itemIndex);
   useHardwareBack(showPrevious);
   useKeyboardShortcuts({ ArrowLeft: showPrevious, ArrowRight: showNext });
 

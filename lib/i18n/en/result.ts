@@ -14,8 +14,8 @@ export const result = {
     yourScore: 'Your score: {{score}}',
     standouts: 'What stands out most',
     typical: 'Near the middle throughout',
-    comparedWith:
-      'Compared with {{sampleSize, number}} {{sampleName}}. The tick on each bar is their average.',
+    // Omits the sample size, because the first use of Intl.NumberFormat is too slow for the first frame.
+    comparedWith: 'Compared with {{sampleName}}. The tick on each bar is their average.',
     tied: '{{count}} scales are level in first place.',
     safety: 'What you said about safety matters more than any score below.',
     notDiagnosis: 'This is not a diagnosis. Only a qualified professional who talks with you can make one.',
@@ -153,10 +153,8 @@ export const result = {
       changed:
         'A change this large is unlikely to be measurement error alone, though about one scale in twenty will show one by chance. Mood and circumstances can move a score too.',
       partlyUnknown: 'Reliability has not been measured for the other scales, so we can’t say for those.',
-      unknownTitle: 'Your answers, side by side',
       unknown:
         'Reliability isn’t known for these scores, so we can’t say whether a difference is a real change or ordinary wobble.',
-      incomparableTitle: 'The test changed in between',
       incomparable:
         'These results come from different versions of the test, so a difference may come from the test rather than from you.',
       missingPack: 'Connect to load this test and see what can be said about these differences.',
