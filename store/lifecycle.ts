@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { addNetworkStateListener } from 'expo-network';
-import { AppState, type AppStateStatus } from 'react-native';
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import { AppState, Platform, type AppStateStatus } from 'react-native';
 
 import type { User } from '@/core/schemas/records';
 import { setNativeAppearance } from '@/lib/nativeAppearance';
@@ -73,11 +73,15 @@ function handleAppStateChange(status: AppStateStatus): void {
   void refreshFromServer();
 }
 
-function handleConnectivityChange({ isConnected }: { isConnected?: boolean }): void {
+function applyNetworkState({ isConnected }: NetworkState): void {
   const isDeviceOnline = isConnected !== false;
   onlineManager.setOnline(isDeviceOnline);
   useSyncStore.setState({ isDeviceOnline });
-  if (isDeviceOnline) void refreshFromServer();
+}
+
+function handleConnectivityChange(networkState: NetworkState): void {
+  applyNetworkState(networkState);
+  if (useSyncStore.getState().isDeviceOnline) void refreshFromServer();
 }
 
 async function handleExternalChange(key: string): Promise<void> {
@@ -99,6 +103,8 @@ export function startBackgroundWork(): () => void {
   );
   const appStateSubscription = AppState.addEventListener('change', handleAppStateChange);
   const networkSubscription = addNetworkStateListener(handleConnectivityChange);
+  // Android emits no event when the app launches without a network.
+  if (Platform.OS === 'android') getNetworkStateAsync().then(applyNetworkState, reportUnexpectedError);
 
   return () => {
     stopClock();

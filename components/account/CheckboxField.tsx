@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 
+import { AlertText } from '@/components/kit/AlertText';
 import { AppText } from '@/components/kit/AppText';
 import { Icon } from '@/components/kit/Icon';
 import { Touchable } from '@/components/kit/Touchable';
@@ -43,15 +44,7 @@ export function CheckboxField<Values extends FieldValues, Output>({
         </AppText>
       </Touchable>
       {fieldState.invalid && (
-        <AppText
-          role="alert"
-          aria-live="assertive"
-          variant="detail"
-          tone="danger"
-          className="pointer-events-none -mt-2 ml-9"
-        >
-          {invalidMessage}
-        </AppText>
+        <AlertText text={invalidMessage} tone="danger" className="pointer-events-none -mt-2 ml-9" />
       )}
     </View>
   );

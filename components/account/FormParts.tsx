@@ -1,5 +1,5 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/kit/AppText';
 import { Notice } from '@/components/kit/Notice';
@@ -47,11 +47,6 @@ export function FormFooter({
   errorMessage,
   onSubmit,
 }: FormFooterProps): ReactElement {
-  // iOS has no live regions.
-  useEffect(() => {
-    if (errorMessage) AccessibilityInfo.announceForAccessibility(errorMessage);
-  }, [errorMessage]);
-
   return (
     <ScreenFooter>
       {errorMessage !== undefined && (

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { AlertText } from '@/components/kit/AlertText';
 import { AppText } from '@/components/kit/AppText';
 import { Icon } from '@/components/kit/Icon';
 import { TextLink } from '@/components/kit/TextLink';
@@ -32,13 +33,7 @@ export function Notice({
     >
       <Icon name={icon} tone={accent} />
       <View className="flex-1">
-        <AppText
-          variant="detail"
-          role={isAlert ? 'alert' : undefined}
-          aria-live={isAlert ? 'assertive' : undefined}
-        >
-          {text}
-        </AppText>
+        {isAlert ? <AlertText text={text} /> : <AppText variant="detail">{text}</AppText>}
         {action && (
           <View className="-mb-2.5 -mt-1.5">
             <TextLink label={action.label} tone={accent} onPress={() => action.onPress()} />

@@ -1,18 +1,27 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Modal, View } from 'react-native';
+import { useEffect, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, Modal, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { acceptPress } from '@/components/kit/tapThroughGuard';
 import { ThemeScope } from '@/components/kit/theme';
 
+const styles = StyleSheet.create({ root: { flex: 1, alignItems: 'center', justifyContent: 'center' } });
+
 interface OverlayProps {
   label: string;
-  /** Called for a tap on the scrim, Escape and Android's back button. */
+  /** Called for a tap on the scrim, Escape, Android's back button and VoiceOver's escape gesture. */
   onDismiss: () => void;
+  /** The parent of both the scrim and `children`. */
+  RootView?: ComponentType<ViewProps>;
   children: ReactNode;
 }
 
 /** A modal layer with a scrim, which centres its children. */
-export function Overlay({ label, onDismiss, children }: OverlayProps): ReactElement {
+export function Overlay({ label, onDismiss, RootView = View, children }: OverlayProps): ReactElement {
+  // An open keyboard would cover a sheet, or a dialog's buttons.
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+
   return (
     <Modal
       transparent
@@ -22,9 +31,10 @@ export function Overlay({ label, onDismiss, children }: OverlayProps): ReactElem
       onRequestClose={onDismiss}
     >
       <ThemeScope>
-        <View className="flex-1 items-center justify-center">
+        <RootView collapsable={false} style={styles.root} onAccessibilityEscape={onDismiss}>
           <View
             aria-hidden
+            testID="scrim"
             className="absolute inset-0 bg-black/50"
             onStartShouldSetResponder={() => true}
             onResponderRelease={(event) => {
@@ -34,7 +44,7 @@ export function Overlay({ label, onDismiss, children }: OverlayProps): ReactElem
             }}
           />
           {children}
-        </View>
+        </RootView>
       </ThemeScope>
     </Modal>
   );

@@ -14,7 +14,7 @@ import { DURATIONS_MS, MAX_COLUMN_WIDTH, PAGE_GUTTER } from '@/constants/metrics
 const MAX_HEIGHT_FRACTION = 0.88;
 
 const styles = StyleSheet.create({
-  gestureRoot: { flex: 1, width: '100%', maxWidth: MAX_COLUMN_WIDTH, pointerEvents: 'box-none' },
+  column: { flex: 1, width: '100%', maxWidth: MAX_COLUMN_WIDTH, pointerEvents: 'box-none' },
 });
 
 // The library's own background and handle have a slider role without a value, which screen readers reject.
@@ -48,10 +48,10 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
 
+  // On Android a Modal needs its own gesture root, which ignores pointerEvents and so must contain the scrim.
   return (
-    <Overlay label={title} onDismiss={onClose}>
-      {/* On Android a Modal is a separate window, which needs its own gesture root. */}
-      <GestureHandlerRootView style={styles.gestureRoot}>
+    <Overlay label={title} RootView={GestureHandlerRootView} onDismiss={onClose}>
+      <View style={styles.column}>
         <BottomSheet
           accessible={false}
           accessibilityRole="none"
@@ -78,7 +78,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
             </View>
           </BottomSheetScrollView>
         </BottomSheet>
-      </GestureHandlerRootView>
+      </View>
     </Overlay>
   );
 }

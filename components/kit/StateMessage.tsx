@@ -51,7 +51,7 @@ export function LoadingIndicator(): ReactElement {
   const { color } = useAccent('action');
   return (
     <View className="grow items-center justify-center py-8">
-      <ActivityIndicator aria-label={t('loading')} size="large" color={color} />
+      <ActivityIndicator accessible accessibilityLabel={t('loading')} size="large" color={color} />
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
+import { AlertText } from '@/components/kit/AlertText';
 import { AppText, getInputStyle } from '@/components/kit/AppText';
 import { useTheme } from '@/components/kit/theme';
 
@@ -20,11 +21,7 @@ export function FieldFrame({ label, hint, errorMessage, children }: FieldFramePr
         {label}
       </AppText>
       {children}
-      {errorMessage !== undefined && (
-        <AppText role="alert" aria-live="assertive" variant="detail" tone="danger">
-          {errorMessage}
-        </AppText>
-      )}
+      {errorMessage !== undefined && <AlertText text={errorMessage} tone="danger" />}
       {errorMessage === undefined && hint !== undefined && (
         <AppText variant="detail" tone="quiet">
           {hint}

@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { AppText } from '@/components/kit/AppText';
 import { Icon } from '@/components/kit/Icon';
@@ -14,6 +14,9 @@ const TABS = [
   { routeName: 'plan', icon: 'flag' },
   { routeName: 'read', icon: 'book' },
 ] as const;
+
+/** React Native maps the tab role to no VoiceOver trait, so a tab would be read as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
@@ -29,7 +32,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         return (
           <Touchable
             key={routeName}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isActive}
             aria-label={t(`tabs.${routeName}`)}
             layoutStyle={{ flex: 1 }}

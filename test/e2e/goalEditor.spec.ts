@@ -82,3 +82,9 @@ test('Delete asks first', async ({ page }) => {
   await expect(getText(page, 'Start with one small step')).toBeVisible();
   await expect.poll(() => fetchGoals(account)).toEqual([]);
 });
+
+test('an open dropdown is a dialog named after its field', async ({ page }) => {
+  await page.getByLabel('Category: ').click();
+  await expect(page.getByRole('dialog', { name: 'Category' })).toBeVisible();
+  await auditScreen(page, 'goal-dropdown');
+});

@@ -1,31 +1,28 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Platform, View, type ViewProps } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
 
 import { AppText, getTextStyle } from '@/components/kit/AppText';
+import type { Choice } from '@/components/kit/ChoiceList';
 import { Icon } from '@/components/kit/Icon';
 import { FieldFrame } from '@/components/kit/TextField';
 import { useTheme } from '@/components/kit/theme';
+import { ScreenReaderPicker } from '@/components/plan/editor/ScreenReaderPicker';
 import { RADII } from '@/constants/metrics';
+import { labelEnclosingDialog } from '@/lib/dialogLabel';
 
 const SCRIM_COLOR = 'rgba(0, 0, 0, 0.5)';
-
-interface DropdownOption<T> {
-  value: T;
-  title: string;
-  leading?: ReactNode;
-}
 
 interface DropdownFieldProps<T> {
   label: string;
   hint?: string;
-  options: DropdownOption<T>[];
+  options: Choice<T>[];
   value: T;
   onChange: (value: T) => void;
 }
 
-function renderOption({ title, leading }: DropdownOption<string>, isSelected = false): ReactElement {
+function renderOption({ title, leading }: Choice<string>, isSelected = false): ReactElement {
   return (
     <View
       role="radio"
@@ -41,26 +38,6 @@ function renderOption({ title, leading }: DropdownOption<string>, isSelected = f
   );
 }
 
-/**
- * On a phone, the library wraps its open list in one accessible view, which hides the options from VoiceOver.
- * These props make the field an adjustable control instead, which a swipe steps through the options.
- */
-function getAdjustableProps<T>({ label, options, value, onChange }: DropdownFieldProps<T>): ViewProps {
-  if (Platform.OS === 'web') return {};
-  const selectedIndex = options.findIndex((option) => option.value === value);
-  return {
-    accessible: true,
-    accessibilityRole: 'adjustable',
-    accessibilityLabel: label,
-    accessibilityValue: { text: options[selectedIndex].title },
-    accessibilityActions: [{ name: 'increment' }, { name: 'decrement' }],
-    onAccessibilityAction: ({ nativeEvent }) => {
-      const step = nativeEvent.actionName === 'decrement' ? -1 : 1;
-      onChange(options[(selectedIndex + step + options.length) % options.length].value);
-    },
-  };
-}
-
 /** `value` must be one of `options`. */
 export function DropdownField<T extends string>({
   label,
@@ -73,11 +50,18 @@ export function DropdownField<T extends string>({
   const theme = useTheme();
   const { card, line, accents } = theme.palette;
   const selectedOption = options.find((option) => option.value === value);
+  const spokenLabel = t('editor.pickerLabel', { label, value: selectedOption?.title ?? '' });
   const surfaceStyle = { backgroundColor: card, borderColor: line, borderWidth: 1.5 };
 
   return (
     <FieldFrame label={label} hint={hint}>
-      <View {...getAdjustableProps({ label, options, value, onChange })}>
+      <ScreenReaderPicker
+        title={label}
+        spokenLabel={spokenLabel}
+        choices={options}
+        selectedValue={value}
+        onSelect={onChange}
+      >
         <Dropdown
           // Centred, because a list anchored to a field near the bottom of the screen has room for one option.
           mode="modal"
@@ -88,9 +72,9 @@ export function DropdownField<T extends string>({
           valueField="value"
           value={value}
           placeholder=""
-          accessibilityLabel={t('editor.pickerLabel', { label, value: selectedOption?.title ?? '' })}
+          accessibilityLabel={spokenLabel}
           onFocus={() => Keyboard.dismiss()}
-          onChange={(option: DropdownOption<T>) => onChange(option.value)}
+          onChange={(option: Choice<T>) => onChange(option.value)}
           renderItem={renderOption}
           renderLeftIcon={() => <View className="pl-3.5">{selectedOption?.leading}</View>}
           renderRightIcon={() => (
@@ -103,7 +87,11 @@ export function DropdownField<T extends string>({
             accessibilityLabel: label,
             contentContainerStyle: { paddingBottom: 12 },
             ListHeaderComponent: (
-              <AppText variant="section" className="px-5 pb-2 pt-5">
+              <AppText
+                ref={(element) => labelEnclosingDialog(element, label)}
+                variant="section"
+                className="px-5 pb-2 pt-5"
+              >
                 {label}
               </AppText>
             ),
@@ -118,7 +106,7 @@ export function DropdownField<T extends string>({
           activeColor={accents.action.wash}
           backgroundColor={SCRIM_COLOR}
         />
-      </View>
+      </ScreenReaderPicker>
     </FieldFrame>
   );
 }
