@@ -5,6 +5,7 @@ import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { preloadAppFonts } from '@/components/shell/useAppFonts';
 import { provideServices, type AppServices } from '@/lib/services';
 
 const routes = require.context('./app', true, /\.tsx$/);
@@ -15,5 +16,6 @@ function App(): ReactElement {
 
 export function startApp(services: AppServices): void {
   provideServices(services);
+  preloadAppFonts();
   registerRootComponent(App);
 }

@@ -20,7 +20,6 @@ export type ActionReason = 'safety' | 'growth' | 'trait' | 'strength';
 
 export interface RankedAction extends Action {
   reason: ActionReason;
-  scaleName: string;
   bandLabel: string;
   priority: number;
 }
@@ -60,7 +59,7 @@ export function suggestActions(pack: TestPack, result: ResultOutcome): RankedAct
       if (!action || !scale) return [];
       const reason = getReason(scale, result);
       const priority = getPriority(scale, reason, pack.test.lead);
-      return { ...action, reason, priority, scaleName: scale.category.name, bandLabel: scale.band.label };
+      return { ...action, reason, priority, bandLabel: scale.band.label };
     })
     .sort((a, b) => b.priority - a.priority)
     .slice(0, SUGGESTED_ACTION_COUNT);

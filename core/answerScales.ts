@@ -27,6 +27,6 @@ export const ITEM_SCORE_RANGES: Record<AnswerScale, Range> = {
   frequency4: { min: 0, max: 3 },
 };
 
-export function getAnswerOptions(test: Test, item: Item): Test['answerOptions'] {
+export function getAnswerOptions(test: Test, item: Pick<Item, 'pair'>): Test['answerOptions'] {
   return item.pair?.map(({ text }, index) => ({ value: index + 1, label: text })) ?? test.answerOptions;
 }

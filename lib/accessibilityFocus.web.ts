@@ -1,5 +1,6 @@
 export function moveAccessibilityFocus(element: HTMLElement | null): void {
   if (!element) return;
   element.tabIndex = -1;
-  element.focus({ preventScroll: true });
+  // Deferred, because focusing forces a layout before the frame's own.
+  requestAnimationFrame(() => setTimeout(() => element.focus({ preventScroll: true })));
 }

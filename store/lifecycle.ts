@@ -24,7 +24,7 @@ import { selectIsSessionExpired, useSessionStore, type SessionState } from '@/st
 import { stopSync, syncNow, useSyncStore } from '@/store/useSyncStore';
 
 /** Lets the first screen paint before the network code loads. */
-const LAUNCH_REFRESH_DELAY_MS = 300;
+const LAUNCH_REFRESH_DELAY_MS = 600;
 
 function applyPreferences(): void {
   const { appearance, areCrashReportsEnabled } = usePreferenceStore.getState();

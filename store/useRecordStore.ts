@@ -1,5 +1,5 @@
-import { useIsFocused } from 'expo-router';
-import { useSyncExternalStore } from 'react';
+import { useNavigation } from 'expo-router/react-navigation';
+import { useCallback, useSyncExternalStore } from 'react';
 import { create } from 'zustand';
 
 import type { RecordRepository } from '@/lib/records/RecordRepository';
@@ -65,10 +65,21 @@ export function writeRecords<T>(operation: (transaction: RecordTransaction) => P
   return getRepository().transact(operation);
 }
 
-const subscribeToNothing = () => (): void => {};
-
 /** For screens. A covered screen stops listening, so that an answer in the runner renders the runner alone. */
 export function useRecordTable<K extends RecordKind>(kind: K): RecordTables[K] {
-  const subscribe = useIsFocused() ? useRecordStore.subscribe : subscribeToNothing;
+  const navigation = useNavigation();
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      const unsubscribeFocus = navigation.addListener('focus', onChange);
+      const unsubscribeStore = useRecordStore.subscribe(() => {
+        if (navigation.isFocused()) onChange();
+      });
+      return (): void => {
+        unsubscribeFocus();
+        unsubscribeStore();
+      };
+    },
+    [navigation],
+  );
   return useSyncExternalStore(subscribe, (): RecordTables[K] => useRecordStore.getState()[kind]);
 }

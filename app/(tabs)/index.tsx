@@ -1,4 +1,4 @@
-import { Redirect, router } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,7 +15,6 @@ import { useTestStatuses } from '@/components/library/useTestStatuses';
 import { RetakeCard } from '@/components/plan/RetakeCard';
 import { TodaySection } from '@/components/plan/TodaySection';
 import { SessionExpiredNotice } from '@/components/sync/SessionExpiredNotice';
-import { useIsNewcomer } from '@/components/welcome/useIsNewcomer';
 import { getAreaProgress, suggestNextTest } from '@/core/library';
 import { useTests } from '@/store/content';
 import { useResults } from '@/store/results';
@@ -25,7 +24,6 @@ export default function HomeScreen(): ReactElement {
   const tests = useTests();
   const results = useResults();
   const getStatus = useTestStatuses();
-  if (useIsNewcomer()) return <Redirect href="/welcome" />;
 
   const latestResult = results.at(0);
   const unstartedTests = tests.filter((test) => getStatus(test).answeredCount === undefined);

@@ -1,5 +1,5 @@
 import type { ReactElement, Ref } from 'react';
-import { Text, type TextProps, type TextStyle } from 'react-native';
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
 import { getToneColor, useTheme, type Theme, type Tone } from '@/components/kit/theme';
 import { FONT_FAMILIES, TEXT_VARIANTS, type FontWeight, type TextVariant } from '@/constants/typography';
@@ -10,18 +10,25 @@ export interface TextAppearance {
   tone?: Tone;
 }
 
+/** Registered styles are compiled once, where inline ones are compiled at every render. */
+const textStyles: Record<string, TextStyle> = {};
+
 /** For text that AppText cannot draw, such as that of third-party components. */
 export function getTextStyle(
   theme: Theme,
   { variant = 'body', weight, tone = 'ink' }: TextAppearance = {},
 ): TextStyle {
+  const key = [theme.scheme, theme.textScale, variant, weight, tone].join();
   const metrics = TEXT_VARIANTS[variant];
-  return {
-    fontFamily: FONT_FAMILIES[weight ?? metrics.weight],
-    fontSize: metrics.fontSize * theme.textScale,
-    lineHeight: metrics.lineHeight * theme.textScale,
-    color: getToneColor(theme.palette, tone),
-  };
+  textStyles[key] ??= StyleSheet.create({
+    text: {
+      fontFamily: FONT_FAMILIES[weight ?? metrics.weight],
+      fontSize: metrics.fontSize * theme.textScale,
+      lineHeight: metrics.lineHeight * theme.textScale,
+      color: getToneColor(theme.palette, tone),
+    },
+  }).text;
+  return textStyles[key];
 }
 
 /** Omits the line height, which pushes the text of a single-line input off centre on iOS. */

@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { getToneColor, useAccent, useTheme, type Tone } from '@/components/kit/theme';
@@ -18,9 +18,9 @@ interface IconProps {
 }
 
 /** Decorative: the enclosing control or text carries the spoken label. */
-export function Icon({ name, size = 20, tone = 'ink' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ name, size = 20, tone = 'ink' }: IconProps): ReactElement {
   return <Ionicons aria-hidden name={name} size={size} color={getToneColor(useTheme().palette, tone)} />;
-}
+});
 
 interface IconDiscProps {
   name: IconName;

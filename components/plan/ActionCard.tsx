@@ -29,13 +29,10 @@ interface ActionCardProps {
 export function ActionCard({ action, onAdd }: ActionCardProps): ReactElement {
   const { t } = useTranslation('plan');
   const isAdded = useActiveGoal(action) !== undefined;
-  const { template, reason, scaleName, bandLabel } = action;
+  const { template, reason, bandLabel } = action;
   const { accent } = CATEGORY_APPEARANCES[template.category];
   // One answer can raise a support flag in a reassuring band, so a safety action does not quote its band.
-  const basis =
-    reason === 'safety'
-      ? t('actions.safetyBasis')
-      : t('actions.basis', { scale: scaleName, band: bandLabel });
+  const basis = reason === 'safety' ? t('actions.safetyBasis') : t('actions.basis', { band: bandLabel });
 
   const trailing = isAdded ? (
     <View accessible role="img" aria-label={t('actions.inPlan')} className="px-2">

@@ -1,5 +1,5 @@
-import { useRef, type ReactElement } from 'react';
-import { useWindowDimensions, View, type GestureResponderEvent } from 'react-native';
+import { memo, useRef, type ReactElement } from 'react';
+import { useWindowDimensions, type GestureResponderEvent, type View } from 'react-native';
 
 import { AnswerOption } from '@/components/runner/AnswerOption';
 import { DOUBLE_TAP_MS } from '@/constants/metrics';
@@ -23,13 +23,19 @@ const MAX_OPTION_HEIGHT = 76;
 
 interface AnswerOptionsProps {
   test: Test;
-  item: Item;
+  pair: Item['pair'];
   selectedValue: number | undefined;
   onAnswer: (value: number) => void;
 }
 
-export function AnswerOptions({ test, item, selectedValue, onAnswer }: AnswerOptionsProps): ReactElement {
-  const options = getAnswerOptions(test, item);
+/** Takes the item's `pair` rather than the item, so that turning the page does not render the options again. */
+export const AnswerOptions = memo(function AnswerOptions({
+  test,
+  pair,
+  selectedValue,
+  onAnswer,
+}: AnswerOptionsProps): ReactElement[] {
+  const options = getAnswerOptions(test, { pair });
   const { height } = useWindowDimensions();
   const optionHeight = clamp(
     Math.floor((height * OPTIONS_WINDOW_FRACTION) / options.length),
@@ -54,24 +60,20 @@ export function AnswerOptions({ test, item, selectedValue, onAnswer }: AnswerOpt
     ArrowUp: () => focusOption((focusedIndexRef.current ?? 0) - 1),
   });
 
-  return (
-    <View role="radiogroup" aria-label={item.text} className="gap-2.5">
-      {options.map(({ value, label }, index) => (
-        <AnswerOption
-          key={value}
-          ref={(element) => {
-            optionRefs.current[index] = element;
-          }}
-          label={label}
-          areaId={test.areaId}
-          ringSize={RING_SIZES[item.scale][index]}
-          minHeight={optionHeight}
-          isSelected={value === selectedValue}
-          onPress={(event) => handleTap(value, event)}
-          onFocus={() => (focusedIndexRef.current = index)}
-          onBlur={() => (focusedIndexRef.current = undefined)}
-        />
-      ))}
-    </View>
-  );
-}
+  return options.map(({ value, label }, index) => (
+    <AnswerOption
+      key={value}
+      ref={(element) => {
+        optionRefs.current[index] = element;
+      }}
+      label={label}
+      areaId={test.areaId}
+      ringSize={RING_SIZES[test.answerScale][index]}
+      minHeight={optionHeight}
+      isSelected={value === selectedValue}
+      onPress={(event) => handleTap(value, event)}
+      onFocus={() => (focusedIndexRef.current = index)}
+      onBlur={() => (focusedIndexRef.current = undefined)}
+    />
+  ));
+});

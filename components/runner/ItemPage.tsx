@@ -1,6 +1,6 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Notice } from '@/components/kit/Notice';
 import { AnswerOptions } from '@/components/runner/AnswerOptions';
@@ -8,9 +8,8 @@ import { AttemptNotice } from '@/components/runner/AttemptNotice';
 import { Question } from '@/components/runner/Question';
 import type { Runner } from '@/components/runner/useRunner';
 import { SupportLinesNotice } from '@/components/support/SupportLinesNotice';
-import { getAnswerValues } from '@/core/attempts';
+import { getAttemptFlags } from '@/core/attempts';
 import type { TestPack } from '@/core/schemas/content';
-import { getAnswerFlags } from '@/core/support';
 
 export function ItemPage({
   pack: { test, items },
@@ -22,30 +21,34 @@ export function ItemPage({
   const { t } = useTranslation('runner');
   const { attempt, initialState, itemIndex, hasSaveFailed, submitAnswer } = runner;
   const scrollRef = useRef<ScrollView>(null);
-  const values = getAnswerValues(attempt, items.length);
+  const scrollOffsetRef = useRef(0);
+  const item = items[itemIndex];
   // The reason for a restart shows until the first new answer.
   const isRestartAcknowledged = initialState.kind === 'restart' && attempt !== undefined;
 
   useEffect(() => {
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
+    if (scrollOffsetRef.current > 0) scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [itemIndex]);
 
   return (
     <ScrollView
       ref={scrollRef}
       alwaysBounceVertical={false}
+      onScroll={({ nativeEvent }) => (scrollOffsetRef.current = nativeEvent.contentOffset.y)}
       contentContainerClassName="grow gap-2.5 px-4 pb-5"
     >
       {!isRestartAcknowledged && <AttemptNotice state={initialState} />}
-      {getAnswerFlags(items, values).length > 0 && <SupportLinesNotice />}
-      <Question test={test} item={items[itemIndex]} />
+      {getAttemptFlags(items, attempt).length > 0 && <SupportLinesNotice />}
+      <Question test={test} item={item} />
       {hasSaveFailed && <Notice isAlert accent="danger" icon="alert-circle" text={t('saveFailed')} />}
-      <AnswerOptions
-        test={test}
-        item={items[itemIndex]}
-        selectedValue={values[itemIndex]}
-        onAnswer={submitAnswer}
-      />
+      <View role="radiogroup" aria-label={item.text} className="gap-2.5">
+        <AnswerOptions
+          test={test}
+          pair={item.pair}
+          selectedValue={attempt?.answers[item.order]?.[0]}
+          onAnswer={submitAnswer}
+        />
+      </View>
     </ScrollView>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,6 +10,18 @@ import type { StoredAttempt } from '@/core/attempts';
 import { estimateMinutesLeft } from '@/core/pace';
 import type { Test } from '@/core/schemas/content';
 import { listStamps } from '@/core/stamps';
+import { goBack } from '@/lib/navigation';
+import { useStableCallback } from '@/lib/useStableCallback';
+
+const RunnerLinks = memo(function RunnerLinks({ onBack }: { onBack: () => void }): ReactElement {
+  const { t } = useTranslation(['runner', 'common']);
+  return (
+    <View className="flex-row justify-between">
+      <TextLink label={t('common:back')} icon="chevron-back" onPress={onBack} />
+      <TextLink label={t('exit')} onPress={goBack} />
+    </View>
+  );
+});
 
 interface RunnerHeaderProps {
   test: Test;
@@ -17,27 +29,17 @@ interface RunnerHeaderProps {
   itemOrder: number;
   isSaved: boolean;
   onBack: () => void;
-  onExit: () => void;
 }
 
-export function RunnerHeader({
-  test,
-  attempt,
-  itemOrder,
-  isSaved,
-  onBack,
-  onExit,
-}: RunnerHeaderProps): ReactElement {
-  const { t } = useTranslation(['runner', 'common']);
+export function RunnerHeader({ test, attempt, itemOrder, isSaved, onBack }: RunnerHeaderProps): ReactElement {
+  const { t } = useTranslation('runner');
+  const handleBack = useStableCallback(onBack);
   const minutes = estimateMinutesLeft(test, listStamps(attempt?.answers ?? {}));
   const status = itemOrder === test.itemCount ? t('lastItem') : t('minutesLeft', { minutes });
 
   return (
     <View className="gap-2 px-4 pb-2 pt-2">
-      <View className="flex-row justify-between">
-        <TextLink label={t('common:back')} icon="chevron-back" onPress={onBack} />
-        <TextLink label={t('exit')} onPress={onExit} />
-      </View>
+      <RunnerLinks onBack={handleBack} />
       <Meter fraction={itemOrder / test.itemCount} accent={test.areaId} label={t('progress')} />
       <View className="flex-row items-center gap-1">
         <AppText variant="detail" tone="quiet" className="grow">

@@ -3,10 +3,10 @@ import { useRef, useState } from 'react';
 import { getAttemptFlags, getResumeIndex, type AttemptState, type StoredAttempt } from '@/core/attempts';
 import type { TestPack } from '@/core/schemas/content';
 import { createRecordId } from '@/lib/ids';
+import { useStableCallback } from '@/lib/useStableCallback';
 import { reportUnexpectedError } from '@/store/api';
 import { readAttemptState, saveAnswer } from '@/store/attempts';
 import { playHaptic } from '@/store/haptics';
-import { useRecordStore } from '@/store/useRecordStore';
 
 interface RunnerPage {
   itemIndex: number;
@@ -48,25 +48,28 @@ export function useRunner(pack: TestPack): Runner {
   const [page, setPage] = useState<RunnerPage>(() => ({
     itemIndex: getResumeIndex(resumedAttempt, pack.test.itemCount),
   }));
-  const attempt = useRecordStore(({ attempts }): StoredAttempt | undefined => attempts[attemptId]);
+  // State rather than a store subscription, so that an answer costs one render and its upload none.
+  const [attempt, setAttempt] = useState(resumedAttempt);
   const isSavingRef = useRef(false);
 
   // The page turns only after the write, so whatever the person has seen accepted is stored.
-  const submitAnswer = async (value: number): Promise<void> => {
+  const submitAnswer = useStableCallback(async (value: number): Promise<void> => {
     if (isSavingRef.current) return;
     isSavingRef.current = true;
     try {
       const savedAttempt = await saveAnswer({ pack, attemptId, itemOrder: page.itemIndex + 1, value });
       const isComplete = savedAttempt.status === 'completed';
       playHaptic(isComplete ? 'completion' : 'choice');
-      if (!isComplete) setPage(getNextPage(pack, savedAttempt, page.itemIndex, value));
+      if (isComplete) return;
+      setAttempt(savedAttempt);
+      setPage(getNextPage(pack, savedAttempt, page.itemIndex, value));
     } catch (error) {
       reportUnexpectedError(error);
       setPage({ itemIndex: page.itemIndex, hasSaveFailed: true });
     } finally {
       isSavingRef.current = false;
     }
-  };
+  });
 
   return {
     ...page,

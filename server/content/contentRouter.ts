@@ -6,7 +6,7 @@ import type { Content } from '@/core/contentExport';
 import type { TestPack } from '@/core/schemas/content';
 import { getCurrentTier } from '@/server/accounts/currentUser';
 import { buildArticlePack, buildCatalogue, buildContentTables } from '@/server/content/contentBodies';
-import { type EncodedJson, encodeJson, sendEncodedJson } from '@/server/content/encodedJson';
+import { type EncodedBody, encodeJson, sendEncodedJson } from '@/server/http/encodedBody';
 import { getPublishedContent } from '@/server/content/publishedContent';
 import type { AppContext } from '@/server/context';
 import { ApiError } from '@/server/http/ApiError';
@@ -59,7 +59,7 @@ async function resolvePack(request: ContentRequest): Promise<Resource> {
 }
 
 export function createContentRouter(context: AppContext): Router {
-  const bodyCache = new LRUCache<string, EncodedJson, Resource>({
+  const bodyCache = new LRUCache<string, EncodedBody, Resource>({
     maxSize: MAX_CACHE_BYTES,
     sizeCalculation: ({ bytes, gzipBytes }) => bytes.length + gzipBytes.length,
     fetchMethod: (_key, _staleBody, { context: resource }) => encodeJson(resource.buildBody()),

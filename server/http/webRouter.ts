@@ -1,7 +1,9 @@
-import type { ServerResponse } from 'node:http';
+import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { type Request, Router, static as serveStatic } from 'express';
+import { type Request, type RequestHandler, Router, static as serveStatic } from 'express';
+
+import { encodeBody, sendEncodedBody } from '@/server/http/encodedBody';
 
 /** Expo puts a 32-digit content hash in the name of each bundle and asset. */
 const HASHED_FILE_NAME = /[.-][0-9a-f]{32}[.@]/;
@@ -13,19 +15,32 @@ export function isPageRequest(request: Request): boolean {
   return isRead && request.accepts('json', 'html') === 'html' && !BROWSABLE_API_PATH.test(request.path);
 }
 
-function setCacheControl(response: ServerResponse, filePath: string): void {
-  const isHashed = HASHED_FILE_NAME.test(path.basename(filePath));
-  response.setHeader('Cache-Control', isHashed ? 'public, max-age=31536000, immutable' : 'no-cache');
+/** Compresses the hashed files once at start, because the bundle is several megabytes. */
+function createHashedFileHandler(webDirectory: string): RequestHandler {
+  const bodiesByUrlPath = new Map(
+    readdirSync(webDirectory, { recursive: true, encoding: 'utf8' })
+      .filter((filePath) => HASHED_FILE_NAME.test(path.basename(filePath)))
+      .map((filePath) => [
+        `/${filePath.replaceAll(path.sep, '/')}`,
+        encodeBody(readFileSync(path.join(webDirectory, filePath))),
+      ]),
+  );
+  return async (request, response, next) => {
+    const body = bodiesByUrlPath.get(request.path);
+    if (!body) return next();
+    response.type(path.extname(request.path)).set('Cache-Control', 'public, max-age=31536000, immutable');
+    sendEncodedBody(request, response, await body);
+  };
 }
 
 /** Serves the web build's files, and index.html for every page request. */
 export function createWebRouter(webDirectory: string): Router {
   const router = Router();
-  router.use(serveStatic(webDirectory, { redirect: false, setHeaders: setCacheControl }));
+  router.use(createHashedFileHandler(webDirectory));
+  router.use(serveStatic(webDirectory, { redirect: false, index: false }));
   router.use((request, response, next) => {
     if (!isPageRequest(request)) return next();
-    setCacheControl(response, 'index.html');
-    response.vary('Accept').sendFile('index.html', { root: webDirectory });
+    response.set('Cache-Control', 'no-cache').vary('Accept').sendFile('index.html', { root: webDirectory });
   });
   return router;
 }

@@ -8,8 +8,6 @@ import { createAccount, seedResult } from '@/test/support/accounts';
 import { startLocalServer } from '@/test/support/localServer';
 import type { TestServer } from '@/test/support/testServer';
 
-test.use({ serverOptions: { services: { painter: undefined } } });
-
 async function openGuide(page: Page, server: TestServer, tier: 'free' | 'premium' = 'free') {
   const account = await createAccount(server, tier);
   await seedResult(account, 'type');
@@ -43,7 +41,7 @@ test.describe('with an unreachable text model', () => {
   test.use({
     serverOptions: async ({ browserName: _browserName }, provide) => {
       const modelServer = await startLocalServer((request) => request.socket.destroy());
-      await provide({ services: { painter: undefined }, environment: { TEXT_MODEL_URL: modelServer.url } });
+      await provide({ environment: { TEXT_MODEL_URL: modelServer.url } });
       await modelServer.close();
     },
   });
@@ -60,7 +58,7 @@ test.describe('with an unreachable text model', () => {
 
 test.describe('with a text model', () => {
   const noteWriter = { isAiGenerated: true, writeNote: async () => 'Try a short walk after lunch.' };
-  test.use({ serverOptions: { services: { painter: undefined, noteWriter } } });
+  test.use({ serverOptions: { services: { noteWriter } } });
 
   test('the note is labelled as AI', async ({ page, server }) => {
     await openGuide(page, server);

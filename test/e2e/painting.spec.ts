@@ -1,37 +1,13 @@
-import { randomBytes } from 'node:crypto';
-
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
 import { answerItems, getButton, getText, openSignedIn } from '@/test/e2e/support/appActions';
 import { auditScreen } from '@/test/e2e/support/auditScreen';
+import { FakePainter } from '@/test/e2e/support/FakePainter';
 import { test as base, expect } from '@/test/e2e/support/fixtures';
 import { createAccount, seedResult, type TestAccount } from '@/test/support/accounts';
 
 const FAILURE_MESSAGE = "Couldn't generate now, try again";
-
-/** An image model whose jobs a test can suspend or fail. */
-class FakePainter {
-  isAiGenerated = true;
-  isFailing = false;
-  private resumed = Promise.resolve();
-
-  /** Returns the function that resumes the jobs. */
-  suspendJobs() {
-    let resumeJobs = () => {};
-    this.resumed = new Promise((resolve) => (resumeJobs = resolve));
-    return resumeJobs;
-  }
-
-  async paintScene() {
-    await this.resumed;
-    if (this.isFailing) throw new Error('injected painter failure');
-    const raw = { width: 400, height: 300, channels: 1 } as const;
-    return sharp(randomBytes(raw.width * raw.height), { raw })
-      .png()
-      .toBuffer();
-  }
-}
 
 const test = base.extend<{ painter: FakePainter; account: TestAccount }>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern

@@ -8,8 +8,6 @@ import { expect, test } from '@/test/e2e/support/fixtures';
 import { createAccount, seedOpenAttempt, seedResult, type TestAccount } from '@/test/support/accounts';
 import { getContent } from '@/test/support/packs';
 
-test.use({ serverOptions: { services: { painter: undefined } } });
-
 /** Starts, renews or ends the account's subscription on the server. */
 function setSubscriptionExpiry({ api, user }: TestAccount, expiresAtMs: number) {
   const purchaseToken = `dev-receipt:${user.id}:${expiresAtMs}`;

@@ -11,8 +11,6 @@ import { getPack } from '@/test/support/packs';
 /** Longer than a card must stay in view to be completed. */
 const READING_TIME_MS = 1500;
 
-test.use({ serverOptions: { services: { painter: undefined } } });
-
 async function seedShorts(account: TestAccount, testId: string, getValue?: () => number) {
   const result = await seedResult(account, testId, { getValue });
   return { shorts: selectShorts(getPack(testId), result), path: `/result/${result.id}/shorts` };

@@ -37,14 +37,13 @@ function TestRunner({ pack }: { pack: TestPack }): ReactElement {
   if (result) return <Redirect href={`/result/${result.id}`} />;
 
   return (
-    <Screen>
+    <>
       <RunnerHeader
         test={test}
         attempt={attempt}
         itemOrder={itemIndex + 1}
         isSaved={attempt !== undefined && !hasSaveFailed}
         onBack={showPrevious ?? goBack}
-        onExit={goBack}
       />
       {interstitial === 'section' && <SectionBreak test={test} nextItemOrder={itemIndex + 1} />}
       {interstitial === 'support' && <SupportBreak items={pack.items} attempt={attempt} />}
@@ -55,11 +54,19 @@ function TestRunner({ pack }: { pack: TestPack }): ReactElement {
       ) : (
         <ItemPage pack={pack} runner={runner} />
       )}
-    </Screen>
+    </>
   );
 }
 
 export default function RunnerScreen(): ReactElement {
   // A version published mid-attempt remounts the runner, which then restarts with the message.
-  return <TestGate>{(pack) => <TestRunner key={pack.test.version} pack={pack} />}</TestGate>;
+  return (
+    <TestGate>
+      {(pack) => (
+        <Screen>
+          <TestRunner key={pack.test.version} pack={pack} />
+        </Screen>
+      )}
+    </TestGate>
+  );
 }

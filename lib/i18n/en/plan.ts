@@ -54,7 +54,7 @@ export const plan = {
       trait: 'Suits you',
       strength: 'Keep it going',
     },
-    basis: '{{scale}}: {{band}}',
+    basis: 'Your result: {{band}}',
     safetyBasis: 'Safety and support come before anything else.',
   },
   empty: {

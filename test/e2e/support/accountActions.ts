@@ -18,7 +18,7 @@ export async function fillCredentials(page: Page, { email, password }: Credentia
 
 export async function giveConsent(page: Page) {
   await page.getByRole('checkbox', { name: /I am 16 or over/ }).click();
-  await page.getByRole('checkbox', { name: /Tarn may store/ }).press('Enter');
+  await page.getByRole('checkbox', { name: /Tarn may store/ }).click();
 }
 
 /** Submits Account's sign-up form. */

@@ -1,5 +1,6 @@
 import { expect, test as base, type Page } from '@playwright/test';
 
+import { FakePainter } from '@/test/e2e/support/FakePainter';
 import { WEB_DIRECTORY } from '@/test/e2e/support/globalSetup';
 import { startTestServer, type TestServer, type TestServerOptions } from '@/test/support/testServer';
 
@@ -24,7 +25,11 @@ function collectConsoleErrors(page: Page, consoleErrors: string[]) {
 export const test = base.extend<Fixtures>({
   serverOptions: [{}, { option: true }],
   server: async ({ serverOptions }, provide) => {
-    const server = await startTestServer({ webDirectory: WEB_DIRECTORY, ...serverOptions });
+    const server = await startTestServer({
+      webDirectory: WEB_DIRECTORY,
+      ...serverOptions,
+      services: { painter: new FakePainter(), ...serverOptions.services },
+    });
     await provide(server);
     await server.close();
   },
