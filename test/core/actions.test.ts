@@ -14,13 +14,12 @@ function suggestForScales(scales: Record<string, ScaleOutline>, lead: Test['lead
   const outlines = Object.entries(scales);
   const pack = createPack({
     test: { lead },
-    categories: outlines.map(([name, [direction]]) => ({
-      id: `t.${name}`,
-      name,
+    categories: outlines.map(([key, [direction]]) => ({
+      id: `t.${key}`,
       direction,
       bandEdges: [1.5, 2.5, 3.5, 4.5],
     })),
-    items: outlines.map(([name]) => ({ categoryId: `t.${name}` })),
+    items: outlines.map(([key]) => ({ categoryId: `t.${key}` })),
   });
   pack.shorts = pack.categories.flatMap(({ id: categoryId, bands }) =>
     bands.map(
@@ -37,8 +36,8 @@ function suggestForScales(scales: Record<string, ScaleOutline>, lead: Test['lead
   );
 }
 
-function rankScaleNames(...parameters: Parameters<typeof suggestForScales>) {
-  return suggestForScales(...parameters).map(({ scaleName }) => scaleName);
+function rankScaleKeys(...parameters: Parameters<typeof suggestForScales>) {
+  return suggestForScales(...parameters).map(({ shortId }) => shortId.split('.')[1]);
 }
 
 describe('suggestActions', () => {
@@ -55,27 +54,27 @@ describe('suggestActions', () => {
   });
 
   test('at equal extremes, room to grow precedes a trait and then a strength', () => {
-    const names = rankScaleNames({
+    const keys = rankScaleKeys({
       strength: ['higher-better', 5],
       trait: ['neutral', 5],
       growth: ['higher-worse', 5],
     });
-    expect(names).toEqual(['growth', 'trait', 'strength']);
+    expect(keys).toEqual(['growth', 'trait', 'strength']);
   });
 
   test('the less favourable score comes first, whichever way its scale runs', () => {
-    expect(rankScaleNames({ worry: ['higher-worse', 4], sleep: ['higher-better', 1] })).toEqual([
+    expect(rankScaleKeys({ worry: ['higher-worse', 4], sleep: ['higher-better', 1] })).toEqual([
       'sleep',
       'worry',
     ]);
   });
 
   test('the trait further from the middle comes first', () => {
-    expect(rankScaleNames({ high: ['neutral', 4], lowest: ['neutral', 1] })).toEqual(['lowest', 'high']);
+    expect(rankScaleKeys({ high: ['neutral', 4], lowest: ['neutral', 1] })).toEqual(['lowest', 'high']);
   });
 
   test('a test that ranks styles puts the highest first', () => {
-    expect(rankScaleNames({ lowest: ['neutral', 1], high: ['neutral', 4] }, 'top')).toEqual([
+    expect(rankScaleKeys({ lowest: ['neutral', 1], high: ['neutral', 4] }, 'top')).toEqual([
       'high',
       'lowest',
     ]);
