@@ -74,6 +74,10 @@ export class RecordRepository {
     return this.listEntries().filter(isPending);
   }
 
+  getDeviceTime(): number {
+    return this.options.getDeviceTime();
+  }
+
   getSyncState(): SyncState {
     return this.syncState;
   }

@@ -30,9 +30,11 @@ export async function writeAnswer(
   transaction: RecordTransaction,
   { pack, attemptId, itemOrder, value }: AnswerWrite,
 ): Promise<StoredAttempt> {
-  const nowMs = transaction.deviceTime;
+  const nowMs = transaction.deviceTime + transaction.syncState.clockOffsetMs;
+  // The later clock, so that the attempt expires early on neither this device nor another.
+  const startMs = Math.max(nowMs, transaction.deviceTime);
   const attempt = await transaction.updateRecord('attempts', attemptId, (current, stamp) =>
-    applyAnswer(current ?? createAttempt(attemptId, pack.test, nowMs, stamp), {
+    applyAnswer(current ?? createAttempt(attemptId, pack.test, startMs, stamp), {
       itemOrder,
       value,
       itemCount: pack.items.length,

@@ -1,14 +1,15 @@
 import type { ApiClient } from '@/lib/api/apiClient';
 import { getApiErrorCode, type ApiErrorCode } from '@/lib/api/ApiError';
 import { getLatestStamp } from '@/lib/records/mergeRules';
-import type { RecordRepository } from '@/lib/records/RecordRepository';
+import { RepositoryClosedError, type RecordRepository } from '@/lib/records/RecordRepository';
 import {
   RECORD_KINDS,
   type PendingEntry,
   type PendingUpload,
   type RecordKind,
 } from '@/lib/records/recordTypes';
-import { createUploadRequests, splitIntoBatches } from '@/lib/sync/uploadRequests';
+import { moveRecordsToRetake } from '@/lib/sync/retakes';
+import { createUploadRequests } from '@/lib/sync/uploadRequests';
 
 const ENTRIES_PER_BATCH = 50;
 
@@ -28,11 +29,10 @@ function updatePendingUploads(
   return repository.transact(async (transaction) => {
     for (const sent of sentEntries) {
       const current = await transaction.getEntry(sent.kind, sent.record.id);
-      if (!current?.pending) continue;
-      transaction.putEntry({
-        ...current,
-        pending: getNextPending({ ...current, pending: current.pending }, sent),
-      });
+      // Another browser tab has signed this owner out.
+      if (!current) throw new RepositoryClosedError();
+      const pending = current.pending && getNextPending({ ...current, pending: current.pending }, sent);
+      transaction.putEntry({ ...current, pending });
     }
   });
 }
@@ -50,7 +50,9 @@ async function uploadBatch(
   entries: PendingEntry[],
 ): Promise<void> {
   try {
-    for (const request of createUploadRequests(kind, entries)) await api(request);
+    for (const request of createUploadRequests(kind, entries)) {
+      await moveRecordsToRetake(repository, request, await api(request));
+    }
     await updatePendingUploads(repository, entries, getUnacknowledgedUpload);
   } catch (error) {
     const code = getApiErrorCode(error);
@@ -64,14 +66,18 @@ async function uploadBatch(
   }
 }
 
-export async function pushChanges(repository: RecordRepository, api: ApiClient): Promise<void> {
-  // One snapshot for all kinds, so that a child written during the push is not sent before its parent.
+/** The entries of the first kind that has any, so that a child is never sent before its parent. */
+function selectNextBatch(repository: RecordRepository): PendingEntry[] {
   const queue = repository.listPendingEntries().filter(({ pending }) => !pending.rejectionCode);
-  for (const kind of RECORD_KINDS) {
-    const entries = queue.filter((entry) => entry.kind === kind);
-    for (const batch of splitIntoBatches(entries, ENTRIES_PER_BATCH)) {
-      await uploadBatch(repository, api, kind, batch);
-    }
+  const firstKind = RECORD_KINDS.find((kind) => queue.some((entry) => entry.kind === kind));
+  return queue.filter(({ kind }) => kind === firstKind).slice(0, ENTRIES_PER_BATCH);
+}
+
+export async function pushChanges(repository: RecordRepository, api: ApiClient): Promise<void> {
+  let batch = selectNextBatch(repository);
+  while (batch.length > 0) {
+    await uploadBatch(repository, api, batch[0].kind, batch);
+    batch = selectNextBatch(repository);
   }
 }
 

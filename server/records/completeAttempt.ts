@@ -41,6 +41,12 @@ function assertEveryItemAnswered(pack: TestPack, answers: Answer[]): void {
   }
 }
 
+/** A result dated in the future by a wrong device clock would stay the latest one. */
+function clampCompletionTime(attempt: Attempt): Attempt {
+  const isInFuture = Date.parse(attempt.completedAt ?? '') > Date.now();
+  return isInFuture ? { ...attempt, completedAt: new Date().toISOString() } : attempt;
+}
+
 function serializeValues(answers: Answer[]): string {
   return answers
     .toSorted((a, b) => getItemOrder(a.itemId) - getItemOrder(b.itemId))
@@ -80,8 +86,9 @@ export function completeAttempt(
   } else {
     deleteAnswers(database, stored.key);
     for (const answer of answers) upsertAnswer(database, stored.key, answer);
-    updateAttempt(database, stored.key, attempt);
-    insertResult(database, userId, buildResult(pack, completion));
+    const completedAttempt = clampCompletionTime(attempt);
+    updateAttempt(database, stored.key, completedAttempt);
+    insertResult(database, userId, buildResult(pack, { attempt: completedAttempt, answers }));
   }
   return getResult(database, userId, resultId);
 }

@@ -22,6 +22,7 @@ beforeAll(async () => {
   server = await startTestServer();
 });
 afterAll(() => server.close());
+afterEach(() => jest.restoreAllMocks());
 beforeEach(async () => {
   ({ api } = await createAccount(server));
   first = new TestDevice();
@@ -80,6 +81,45 @@ test('a differing completion is kept as a retake', async () => {
   expect(second.listRecords('results').map(({ scores }) => scores[0].raw)).toEqual([7, 14]);
 });
 
+test("a retake's painting does not replace the original result's", async () => {
+  const visualUrl = `/visuals/${'b'.repeat(32)}.webp`;
+  await first.completeAnxietyTest('a', 1);
+  await second.completeAnxietyTest('a', 2);
+  await second.repository.transact((transaction) =>
+    transaction.updateRecord('results', 'result-a', (result, stamp) => ({ ...result!, visualUrl, stamp })),
+  );
+  await syncInOrder(first, second, first);
+  const visualUrls = [first, second].map((device) =>
+    device.listRecords('results').map((result) => result.visualUrl),
+  );
+  expect(visualUrls).toEqual([
+    [undefined, visualUrl],
+    [undefined, visualUrl],
+  ]);
+});
+
+test('a result from a phone whose clock is a year ahead is not dated in the future', async () => {
+  first.clockErrorMs = YEAR_MS;
+  await first.completeAnxietyTest('a', 1);
+  await first.sync(api);
+  expect(Date.parse(first.listRecords('results')[0].createdAt)).toBeLessThanOrEqual(Date.now());
+});
+
+test('an edit made during a slow reply is not taken for a clock error', async () => {
+  await first.saveGoal('g');
+  await first.sync(async (request) => {
+    const response = await api(request);
+    if (jest.isMockFunction(Date.now)) return response;
+    const startMs = Date.now();
+    jest.spyOn(Date, 'now').mockReturnValue(startMs + 6000);
+    await first.saveGoal('g', { title: 'Edited in flight' });
+    jest.spyOn(Date, 'now').mockReturnValue(startMs + 10_000);
+    return response;
+  });
+  await syncInOrder(second);
+  expect(second.listRecords('goals')[0].title).toBe('Edited in flight');
+});
+
 test('one rejected write does not hold back the rest', async () => {
   await first.saveGoal('invalid', { targetPerWeek: 9 });
   await first.saveGoal('valid');
@@ -93,7 +133,8 @@ test('one rejected write does not hold back the rest', async () => {
 test('an edit made while its record uploads stays queued', async () => {
   await first.saveGoal('g');
   await first.sync(async (request) => {
-    if (request.url === '/goals') await first.saveGoal('g', { title: 'Edited in flight' });
+    if (first.listRecords('goals')[0].title === 'Walk')
+      await first.saveGoal('g', { title: 'Edited in flight' });
     return api(request);
   });
   await syncInOrder(first, second);
