@@ -63,6 +63,7 @@ interface AnswerInput {
   itemOrder: number;
   value: number;
   itemCount: number;
+  /** The server-corrected time. */
   nowMs: number;
   stamp: number;
 }
@@ -112,9 +113,11 @@ export function getAttemptState(attempts: StoredAttempt[], test: TestVersion, no
     .filter(({ testId }) => testId === test.id)
     .sort((a, b) => getLastActivityTime(b) - getLastActivityTime(a));
 
-  const resumable = recentFirst.find(
-    (attempt) => attempt.status === 'in_progress' && !getRestartReason(attempt, test, nowMs),
-  );
+  // Two devices can each begin an attempt, and then the fuller one resumes.
+  const resumable = recentFirst
+    .filter((attempt) => attempt.status === 'in_progress' && !getRestartReason(attempt, test, nowMs))
+    .sort((a, b) => countAnswers(b) - countAnswers(a))
+    .at(0);
   if (resumable) return { kind: 'resume', attempt: resumable };
 
   const latest = recentFirst.at(0);

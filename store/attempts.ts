@@ -4,28 +4,45 @@ import { getAttemptState, getRestartReason, type AttemptState, type StoredAttemp
 import { getResultId } from '@/core/ids';
 import type { TestSummary } from '@/core/schemas/content';
 import { writeAbandonment, writeAnswer, writeResultOnce, type AnswerWrite } from '@/lib/records/answerWrites';
-import { fetchTestPack, getTests } from '@/store/content';
+import type { RecordTransaction } from '@/lib/records/RecordTransaction';
+import { fetchTestPack } from '@/store/content';
 import { useClockStore } from '@/store/useClockStore';
 import { useRecordStore, useRecordTable, writeRecords } from '@/store/useRecordStore';
 
-export function saveAnswer(answer: AnswerWrite): Promise<StoredAttempt> {
-  return writeRecords((transaction) => writeAnswer(transaction, answer));
+function listOpenAttempts(): StoredAttempt[] {
+  return Object.values(useRecordStore.getState().attempts).filter(({ status }) => status === 'in_progress');
 }
 
-export function abandonAttempt(attemptId: string): Promise<void> {
-  return writeRecords((transaction) => writeAbandonment(transaction, attemptId));
+async function writeAbandonments(transaction: RecordTransaction, testId: string): Promise<void> {
+  for (const attempt of listOpenAttempts()) {
+    if (attempt.testId === testId) await writeAbandonment(transaction, attempt.id);
+  }
+}
+
+/** A completion also abandons any other open attempt of the test, such as one begun on another device. */
+export function saveAnswer(answer: AnswerWrite): Promise<StoredAttempt> {
+  return writeRecords(async (transaction) => {
+    const attempt = await writeAnswer(transaction, answer);
+    if (attempt.status === 'completed') await writeAbandonments(transaction, attempt.testId);
+    return attempt;
+  });
+}
+
+export function abandonOpenAttempts(testId: string): Promise<void> {
+  return writeRecords((transaction) => writeAbandonments(transaction, testId));
 }
 
 /** Applies the 30-day and version rules to every open attempt. */
-export function abandonStaleAttempts(): Promise<void> {
-  return writeRecords(async (transaction) => {
-    // The earlier of the two clocks, so that one phone set ahead cannot abandon attempts on all of them.
-    const nowMs = transaction.deviceTime + Math.min(0, transaction.syncState.clockOffsetMs);
-    for (const attempt of Object.values(useRecordStore.getState().attempts)) {
-      const test = attempt.status === 'in_progress' && getTests().find(({ id }) => id === attempt.testId);
-      if (test && getRestartReason(attempt, test, nowMs)) await writeAbandonment(transaction, attempt.id);
-    }
-  });
+export async function abandonStaleAttempts(): Promise<void> {
+  for (const attempt of listOpenAttempts()) {
+    // The stored pack's version, not the catalogue's: until a new pack arrives, the old one stays in use.
+    const { test } = await fetchTestPack(attempt.testId);
+    await writeRecords(async (transaction) => {
+      // The earlier of the two clocks, so that one phone set ahead cannot abandon attempts on all of them.
+      const nowMs = transaction.deviceTime + Math.min(0, transaction.syncState.clockOffsetMs);
+      if (getRestartReason(attempt, test, nowMs)) await writeAbandonment(transaction, attempt.id);
+    });
+  }
 }
 
 /** Only Android writes several keys atomically, so an interrupted write can leave a completion without its Result. */

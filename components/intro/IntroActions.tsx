@@ -7,14 +7,18 @@ import { AppText } from '@/components/kit/AppText';
 import { PillButton } from '@/components/kit/PillButton';
 import { ScreenFooter } from '@/components/kit/Screen';
 import { TextLink } from '@/components/kit/TextLink';
+import { getTestAccess } from '@/core/access';
 import { countAnswers, type AttemptState, type StoredAttempt } from '@/core/attempts';
 import type { Test } from '@/core/schemas/content';
-import { abandonAttempt } from '@/store/attempts';
+import { abandonOpenAttempts } from '@/store/attempts';
 import { requestConfirmation } from '@/store/useDialogStore';
+import { useTier } from '@/store/useSessionStore';
 import { reportSaveFailure } from '@/store/useSnackbarStore';
 
 export function IntroActions({ test, state }: { test: Test; state: AttemptState }): ReactElement {
   const { t } = useTranslation('intro');
+  // After premium ends, the open attempt is all that keeps the test unlocked.
+  const canStartOver = getTestAccess(test, useTier()) === 'open';
   const openRunner = (): void => router.replace(`/test/${test.id}/run`);
 
   const startOver = async (attempt: StoredAttempt): Promise<void> => {
@@ -24,17 +28,17 @@ export function IntroActions({ test, state }: { test: Test; state: AttemptState 
       confirmLabel: t('startOver.link'),
       isDestructive: true,
     });
-    if (isConfirmed) await abandonAttempt(attempt.id).then(openRunner, reportSaveFailure);
+    if (isConfirmed) await abandonOpenAttempts(test.id).then(openRunner, reportSaveFailure);
   };
 
   return (
     <ScreenFooter>
       {state.kind === 'resume' && (
-        <View className="-my-2 flex-row items-center gap-2 px-1">
+        <View className="-my-2 min-h-touch flex-row items-center gap-2 px-1">
           <AppText variant="detail" tone="quiet" className="flex-1">
             {t('resumeDetail', { answered: countAnswers(state.attempt), total: test.itemCount })}
           </AppText>
-          <TextLink label={t('startOver.link')} onPress={() => startOver(state.attempt)} />
+          {canStartOver && <TextLink label={t('startOver.link')} onPress={() => startOver(state.attempt)} />}
         </View>
       )}
       <PillButton label={t(state.kind === 'new' ? 'start' : state.kind)} onPress={openRunner} />

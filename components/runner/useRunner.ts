@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 
+import { useExternalAttemptChange } from '@/components/runner/useExternalAttemptChange';
 import { getAttemptFlags, getResumeIndex, type AttemptState, type StoredAttempt } from '@/core/attempts';
 import type { TestPack } from '@/core/schemas/content';
 import { createRecordId } from '@/lib/ids';
@@ -41,7 +42,8 @@ function getNextPage(
   return { itemIndex: nextIndex, interstitial: startsSection ? 'section' : undefined };
 }
 
-export function useRunner(pack: TestPack): Runner {
+/** `onOutdated` must remount the caller, which then opens the attempt as it now stands. */
+export function useRunner(pack: TestPack, onOutdated: () => void): Runner {
   const [initialState] = useState(() => readAttemptState(pack.test));
   const resumedAttempt = initialState.kind === 'resume' ? initialState.attempt : undefined;
   const [attemptId] = useState(() => resumedAttempt?.id ?? createRecordId());
@@ -51,6 +53,10 @@ export function useRunner(pack: TestPack): Runner {
   // State rather than a store subscription, so that an answer costs one render and its upload none.
   const [attempt, setAttempt] = useState(resumedAttempt);
   const isSavingRef = useRef(false);
+
+  useExternalAttemptChange(pack.test, attempt, () => {
+    if (!isSavingRef.current) onOutdated();
+  });
 
   // The page turns only after the write, so whatever the person has seen accepted is stored.
   const submitAnswer = useStableCallback(async (value: number): Promise<void> => {

@@ -80,6 +80,11 @@ describe('getAttemptState', () => {
     expect(getAttemptState([attempt, later], TEST, 32 * DAY_MS)).toEqual({ kind: 'new' });
   });
 
+  test('resumes the fuller of two open attempts', () => {
+    const newer = answerItems([1], createAttempt('b', TEST, 0, 3), 4);
+    expect(getAttemptState([answerItems([1, 2]), newer], TEST, 0)).toMatchObject({ attempt: { id: 'a' } });
+  });
+
   test('the expiry date shows from day 23', () => {
     expect([23 * DAY_MS - 1, 23 * DAY_MS].map((nowMs) => isExpiringSoon(attempt, nowMs))).toEqual([
       false,

@@ -1,4 +1,6 @@
 import { publishContent } from '@/server/content/publishContent';
+import { DAY_MS } from '@/server/durations';
+import { pressDialogButton } from '@/test/e2e/support/accountActions';
 import {
   answerItems,
   getButton,
@@ -10,6 +12,14 @@ import { auditScreen } from '@/test/e2e/support/auditScreen';
 import { expect, test } from '@/test/e2e/support/fixtures';
 import { createAccount, seedOpenAttempt } from '@/test/support/accounts';
 import { getPack } from '@/test/support/packs';
+
+function createNextVersion() {
+  const pack = structuredClone(getPack('type'));
+  pack.test.version += 1;
+  pack.test.revision += 1;
+  pack.items[0].text = 'I enjoy a brand new question.';
+  return pack;
+}
 
 test('acceptance 3: the inventory resumes at item 121 after the app is closed', async ({ page, server }) => {
   await openSignedIn(page, await createAccount(server, 'premium'), '/test/inventory');
@@ -70,11 +80,7 @@ test('a version published during an attempt restarts it with its message', async
   await page.goto('/test/type/run');
   await answerItems(page, [1, 2, 3]);
 
-  const pack = structuredClone(getPack('type'));
-  pack.test.version += 1;
-  pack.test.revision += 1;
-  pack.items[0].text = 'I enjoy a brand new question.';
-  publishContent(server.database, { packs: [pack], articles: [] });
+  publishContent(server.database, { packs: [createNextVersion()], articles: [] });
 
   await page.reload();
   await expect(getText(page, /This test has been updated since you began/)).toBeVisible();
@@ -96,4 +102,36 @@ test('an invalid pack does not replace the stored one', async ({ page, server })
   server.setFailure({ kind: 'drop' });
   await page.reload();
   await expect(page.getByRole('heading', { name: pack.items[1].text })).toBeVisible();
+});
+
+test('an attempt stays open until the pack of a new version has arrived', async ({ page, server }) => {
+  const account = await createAccount(server);
+  await seedOpenAttempt(account, 'type', { answerCount: 10 });
+  await seedOpenAttempt(account, 'anxiety', { answerCount: 2, daysAgo: 31 });
+  publishContent(server.database, { packs: [createNextVersion()], articles: [] });
+  server.setFailure({ kind: 'status', status: 500, path: '/content/packs/type' });
+
+  await openSignedIn(page, account);
+  const listStatuses = () =>
+    server.database.prepare('SELECT status FROM attempts ORDER BY test_id').pluck().all();
+  await expect.poll(listStatuses).toEqual(['abandoned', 'in_progress']);
+});
+
+test('Start over begins at the first item, also with two open attempts', async ({ page, server }) => {
+  const account = await createAccount(server);
+  await seedOpenAttempt(account, 'type', { answerCount: 10 });
+  await seedOpenAttempt(account, 'type', { answerCount: 2 });
+  await openSignedIn(page, account, '/test/type');
+  await getButton(page, 'Start over').click();
+  await pressDialogButton(page, 'Start over');
+  await expect(getRunnerPosition(page)).toHaveText('1 of 56');
+});
+
+test('a runner left open past day 30 restarts with its message', async ({ page }) => {
+  await page.goto('/test/type/run');
+  await answerItems(page, [1, 2]);
+  await page.clock.setFixedTime(Date.now() + 31 * DAY_MS);
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await expect(getText(page, /More than 30 days have passed/)).toBeVisible();
+  await expect(getRunnerPosition(page)).toHaveText('1 of 56');
 });

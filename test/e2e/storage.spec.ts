@@ -71,9 +71,10 @@ test("a second tab does not overwrite the first tab's answers", async ({ page, c
   await expect(getRunnerPosition(secondTab)).toHaveText('2 of 56');
 
   await answerItems(page, [1, 1, 1]);
-  await answerItems(secondTab, [5]);
-  await secondTab.reload();
   await expect(getRunnerPosition(secondTab)).toHaveText('5 of 56');
+  await answerItems(secondTab, [5]);
+  await page.reload();
+  await expect(getRunnerPosition(page)).toHaveText('6 of 56');
 });
 
 test('a test that is not on the device says so offline, and loads on retry', async ({ page, server }) => {

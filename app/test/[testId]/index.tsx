@@ -38,9 +38,9 @@ function TestIntro({ pack }: { pack: TestPack }): ReactElement {
         </View>
         <AttemptNotice state={attemptState} />
         <TestFacts test={test} />
+        {test.areaId === 'mental' && <SupportLinesNotice />}
         <EvidenceCard pack={pack} />
         <Notice text={t('disclaimer')} />
-        {test.areaId === 'mental' && <SupportLinesNotice />}
         <TestGuidance test={test} />
       </ScreenBody>
       <IntroActions test={test} state={attemptState} />

@@ -1,5 +1,5 @@
 import { Redirect } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PillButton } from '@/components/kit/PillButton';
@@ -19,10 +19,10 @@ import { useHardwareBack } from '@/lib/useHardwareBack';
 import { useKeyboardShortcuts } from '@/lib/useKeyboardShortcuts';
 import { useResult } from '@/store/results';
 
-function TestRunner({ pack }: { pack: TestPack }): ReactElement {
+function TestRunner({ pack, onOutdated }: { pack: TestPack; onOutdated: () => void }): ReactElement {
   const { t } = useTranslation('runner');
   const { test } = pack;
-  const runner = useRunner(pack);
+  const runner = useRunner(pack, onOutdated);
   const { attempt, itemIndex, interstitial, hasSaveFailed, showItem } = runner;
   const result = useResult(getResultId(runner.attemptId));
 
@@ -59,12 +59,17 @@ function TestRunner({ pack }: { pack: TestPack }): ReactElement {
 }
 
 export default function RunnerScreen(): ReactElement {
+  const [mountCount, setMountCount] = useState(0);
   // A version published mid-attempt remounts the runner, which then restarts with the message.
   return (
     <TestGate>
       {(pack) => (
         <Screen>
-          <TestRunner key={pack.test.version} pack={pack} />
+          <TestRunner
+            key={`${pack.test.version}:${mountCount}`}
+            pack={pack}
+            onOutdated={() => setMountCount((count) => count + 1)}
+          />
         </Screen>
       )}
     </TestGate>
