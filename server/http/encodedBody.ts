@@ -27,7 +27,8 @@ export function sendEncodedBody(request: Request, response: Response, body: Enco
   response.set('ETag', body.etag).vary('Accept-Encoding');
   // Not `request.fresh`, which is false under the Cache-Control: no-cache that fetch() adds to If-None-Match.
   if (request.headers['if-none-match']?.includes(body.etag)) {
-    response.status(304).end();
+    // Unlike end(), send() removes Content-Type from a 304.
+    response.status(304).send();
   } else if (request.acceptsEncodings('gzip')) {
     response.set('Content-Encoding', 'gzip').send(body.gzipBytes);
   } else {
