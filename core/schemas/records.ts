@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { GOAL_STATUSES } from '@/core/goals';
-import { MAX_BATCH_SIZE, MAX_NOTE_LENGTH } from '@/core/limits';
+import { MAX_BATCH_SIZE, MAX_DATE_TIME_LENGTH, MAX_NOTE_LENGTH } from '@/core/limits';
 import {
   areaIdSchema,
   goalTemplateSchema,
@@ -12,7 +12,7 @@ import {
 } from '@/core/schemas/content';
 
 export const recordIdSchema = z.string().regex(/^[\w.-]{1,160}$/);
-const dateTimeSchema = z.iso.datetime();
+const dateTimeSchema = z.iso.datetime().max(MAX_DATE_TIME_LENGTH);
 
 /** Milliseconds since the epoch on the server-corrected clock. The write with the higher stamp wins. */
 const stampSchema = z.int().nonnegative();
