@@ -28,6 +28,7 @@ import { mergeGuestAttempt } from '@/server/records/mergeGuestAttempt';
 import { saveNote } from '@/server/records/notes';
 import { pullChanges } from '@/server/records/pullChanges';
 import { saveResultVisual } from '@/server/records/results';
+import { assertWithinRowLimit, type LimitedTable } from '@/server/records/rowLimits';
 import { saveShortProgress } from '@/server/records/shortProgress';
 
 /** Authenticates, validates the body and commits `write`. Its return value is the response, or else 204. */
@@ -49,16 +50,19 @@ function createWriteHandlers<Body>(
   return [parseLargeBody, handleWrite];
 }
 
-/** Handles a body whose `field` is an array of independent records. */
+/** Handles a body whose `field` is an array of independent records, which may add rows to `limitedTable`. */
 function createBatchHandlers<Field extends string, Entry>(
   context: AppContext,
   schema: z.ZodType<Record<Field, Entry[]>>,
   field: Field,
   saveEntry: (database: Database, userId: string, entry: Entry) => void,
+  limitedTable?: LimitedTable,
 ): RequestHandler[] {
-  return createWriteHandlers(context, schema, (userId, body) =>
-    forEachInField(field, body[field], (entry) => saveEntry(context.database, userId, entry)),
-  );
+  const { database } = context;
+  return createWriteHandlers(context, schema, (userId, body) => {
+    forEachInField(field, body[field], (entry) => saveEntry(database, userId, entry));
+    if (limitedTable) assertWithinRowLimit(database, userId, limitedTable);
+  });
 }
 
 function addAttemptRoutes(router: Router, context: AppContext): void {
@@ -74,29 +78,44 @@ function addAttemptRoutes(router: Router, context: AppContext): void {
     createWriteHandlers(context, attemptSchema, (userId, attempt, { id }) => {
       if (attempt.id !== id) throw new ApiError('invalid_request', 'must equal the id in the path', 'id');
       saveAttempt(database, userId, attempt);
+      assertWithinRowLimit(database, userId, 'attempts');
     }),
   );
   router.post(
     '/results',
-    createWriteHandlers(context, attemptWithAnswersSchema, (userId, completion) => ({
-      result: completeAttempt(database, userId, completion),
-    })),
+    createWriteHandlers(context, attemptWithAnswersSchema, (userId, completion) => {
+      const result = completeAttempt(database, userId, completion);
+      assertWithinRowLimit(database, userId, 'attempts');
+      return { result };
+    }),
   );
 }
 
 function addBatchRoutes(router: Router, context: AppContext): void {
-  router.put('/goals', createBatchHandlers(context, putGoalsSchema, 'goals', saveGoal));
-  router.put('/checkins', createBatchHandlers(context, putCheckInsSchema, 'checkIns', saveCheckIn));
-  router.put('/notes', createBatchHandlers(context, putNotesSchema, 'notes', saveNote));
+  router.put('/goals', createBatchHandlers(context, putGoalsSchema, 'goals', saveGoal, 'goals'));
+  router.put(
+    '/checkins',
+    createBatchHandlers(context, putCheckInsSchema, 'checkIns', saveCheckIn, 'check_ins'),
+  );
+  router.put('/notes', createBatchHandlers(context, putNotesSchema, 'notes', saveNote, 'notes'));
   router.put(
     '/short-progress',
-    createBatchHandlers(context, putShortProgressSchema, 'shortProgress', saveShortProgress),
+    createBatchHandlers(
+      context,
+      putShortProgressSchema,
+      'shortProgress',
+      saveShortProgress,
+      'short_progress',
+    ),
   );
   router.put(
     '/result-visuals',
     createBatchHandlers(context, putResultVisualsSchema, 'visuals', saveResultVisual),
   );
-  router.post('/guest/merge', createBatchHandlers(context, guestMergeSchema, 'attempts', mergeGuestAttempt));
+  router.post(
+    '/guest/merge',
+    createBatchHandlers(context, guestMergeSchema, 'attempts', mergeGuestAttempt, 'attempts'),
+  );
 }
 
 function addReadRoutes(router: Router, { database }: AppContext): void {
