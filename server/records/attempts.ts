@@ -1,10 +1,12 @@
 import type { Database } from 'better-sqlite3';
 
+import { ATTEMPT_LIFETIME_DAYS } from '@/core/attempts';
 import type { TestPack } from '@/core/schemas/content';
 import type { Attempt, Owned } from '@/core/schemas/records';
 import { getPremiumEndMs } from '@/server/billing/purchases';
 import { findPackVersion } from '@/server/content/publishedContent';
 import { getStatement } from '@/server/database/statements';
+import { DAY_MS } from '@/server/durations';
 import { ApiError } from '@/server/http/ApiError';
 import { allocateSequence, type ChangeRange, IN_CHANGE_RANGE, markChanged } from '@/server/records/changes';
 import { assertStampNotAhead } from '@/server/records/lastWriteWins';
@@ -54,10 +56,15 @@ export function getAttemptPack(database: Database, { testId, testVersion }: Atte
   return pack;
 }
 
-/** True also when an attempt that was started offline arrives after premium has ended. */
+/**
+ * True also when an attempt that was started offline arrives after premium has ended. The client chooses
+ * `startedAt`, so it is clamped to the times at which an unexpired attempt can have started.
+ */
 function isBegunUnderPremium(database: Database, userId: string, attempt: Attempt): boolean {
   const premiumEndMs = getPremiumEndMs(database, userId);
-  const startMs = Math.min(Date.parse(attempt.startedAt), Date.now());
+  const nowMs = Date.now();
+  const earliestStartMs = nowMs - ATTEMPT_LIFETIME_DAYS * DAY_MS;
+  const startMs = Math.min(Math.max(Date.parse(attempt.startedAt), earliestStartMs), nowMs);
   return premiumEndMs !== undefined && startMs < premiumEndMs;
 }
 

@@ -86,12 +86,20 @@ describe('GET /content/packs/:id', () => {
     expect((await getPremiumPack()).status).toBe(200);
   });
 
-  test('counts an attempt that was started under premium and uploaded after it ended', async () => {
+  test('counts an attempt that was started under premium and uploaded 30 days later', async () => {
     await buyPremium(user);
     const startMs = Date.now();
-    advanceClock(DAY_MS);
+    advanceClock(30 * DAY_MS);
     await beginPremiumTest(startMs);
     expect((await getPremiumPack()).status).toBe(200);
+  });
+
+  test('does not count a backdated attempt that arrives 31 days after premium ended', async () => {
+    await buyPremium(user);
+    const startMs = Date.now();
+    advanceClock(31 * DAY_MS);
+    await beginPremiumTest(startMs);
+    expectError(await getPremiumPack(), 'premium_required');
   });
 
   test('does not count an attempt that was started after premium ended', async () => {
