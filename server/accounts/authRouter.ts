@@ -21,7 +21,8 @@ import { parseInput } from '@/server/http/requestParsing';
 
 export function createAuthRouter(context: AppContext): Router {
   const { database, commitWrite, rateLimits } = context;
-  const { limitAuthRequests, limitFailedLogins, limitResetMails } = createAuthRateLimiters(rateLimits);
+  const { limitAuthRequests, limitFailedLogins, limitFailedResets, limitResetMails } =
+    createAuthRateLimiters(rateLimits);
 
   function createLoginHandler<Body>(
     schema: z.ZodType<Body>,
@@ -45,8 +46,12 @@ export function createAuthRouter(context: AppContext): Router {
   router.post('/auth/register', createLoginHandler(registerSchema, registerUser));
   router.post('/auth/login', limitFailedLogins, createLoginHandler(loginSchema, logInWithPassword));
   router.post('/auth/platform', createLoginHandler(platformLoginSchema, logInWithPlatform));
-  router.post('/auth/password-reset/confirm', createLoginHandler(passwordResetSchema, resetPassword));
-  router.post('/auth/password-reset', limitResetMails, async (request, response) => {
+  router.post(
+    '/auth/password-reset/confirm',
+    limitFailedResets,
+    createLoginHandler(passwordResetSchema, resetPassword),
+  );
+  router.post('/auth/password-reset', ...limitResetMails, async (request, response) => {
     await requestPasswordReset(context, parseInput(passwordResetRequestSchema, request.body).email);
     response.status(204).end();
   });

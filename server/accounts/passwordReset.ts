@@ -16,7 +16,6 @@ import type { Mail } from '@/server/mailer';
 import { requireService } from '@/server/serviceCalls';
 
 const CODE_LIFETIME_MINUTES = 15;
-const MAX_TRY_COUNT = 5;
 
 /** Replaces any earlier code of the user. */
 function createResetCode(database: Database, userId: string): string {
@@ -28,14 +27,12 @@ function createResetCode(database: Database, userId: string): string {
   return code;
 }
 
-/** Counts the try, and deletes the code if it matches. */
+/** Deletes the code if it matches. The route's `limitFailedResets` bounds guessing. */
 function redeemResetCode(database: Database, userId: string, code: string): boolean {
   const reset = getStatement<{ codeHash: Buffer }>(
     database,
-    `UPDATE password_resets SET try_count = try_count + 1
-     WHERE user_id = ? AND expires_at_ms > ? AND try_count < ?
-     RETURNING code_hash AS codeHash`,
-  ).get(userId, Date.now(), MAX_TRY_COUNT);
+    'SELECT code_hash AS codeHash FROM password_resets WHERE user_id = ? AND expires_at_ms > ?',
+  ).get(userId, Date.now());
   if (!reset || !timingSafeEqual(reset.codeHash, computeSha256(code))) return false;
   getStatement(database, 'DELETE FROM password_resets WHERE user_id = ?').run(userId);
   return true;
@@ -73,10 +70,11 @@ export async function resetPassword(
   { email, code, password }: PasswordReset,
 ): Promise<NewSession> {
   const passwordHash = await hashPassword(password);
-  const session = await commitWrite(() => {
+  return commitWrite(() => {
     const userId = findCredentials(database, email)?.userId;
-    // Throwing here would roll back the try count.
-    if (!userId || !redeemResetCode(database, userId, code)) return undefined;
+    if (!userId || !redeemResetCode(database, userId, code)) {
+      throw new ApiError('invalid_reset_code', 'the code is wrong, expired or used', 'code');
+    }
     getStatement(database, 'UPDATE users SET password_hash = ?, is_email_verified = 1 WHERE id = ?').run(
       passwordHash,
       userId,
@@ -84,6 +82,4 @@ export async function resetPassword(
     revokeSessions(database, userId);
     return createSession(database, userId);
   });
-  if (!session) throw new ApiError('invalid_reset_code', 'the code is wrong, expired or used', 'code');
-  return session;
 }

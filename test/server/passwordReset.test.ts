@@ -5,6 +5,7 @@ import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 
 import { MINUTE_MS } from '@/server/durations';
+import { RATE_LIMITS } from '@/server/http/rateLimits';
 import { createServices } from '@/server/services';
 import { readSettings } from '@/server/settings';
 import { PASSWORD } from '@/test/server/support/apiClient';
@@ -19,16 +20,27 @@ const requestReset = (api: Api, email = EMAIL) => api.guest.post('/auth/password
 const confirmReset = (api: Api, code: string, email = EMAIL) =>
   api.guest.post('/auth/password-reset/confirm', { email, code, password: NEW_PASSWORD });
 
+/** The headers of a request from another IP address than the owner's. */
+const createProxyHeaders = (addressIndex: number) => ({ 'x-forwarded-for': `192.0.2.${addressIndex}` });
+
 async function startReset() {
-  const api = await startApi();
+  const api = await startApi({ rateLimits: RATE_LIMITS, environment: { TRUSTED_PROXY_COUNT: '1' } });
   const user = await api.registerUser(EMAIL);
   await requestReset(api);
   return { api, user, code: extractCode(api.sentMail[0].text) };
 }
 
-async function submitWrongCodes(api: Api, code: string, tryCount: number) {
-  const wrongCode = code === '00000000' ? '11111111' : '00000000';
-  for (let index = 0; index < tryCount; index += 1) await confirmReset(api, wrongCode);
+async function requestResets(api: Api, requestCount: number, headers: Record<string, string>) {
+  for (let index = 0; index < requestCount; index += 1) {
+    await api.guest.post('/auth/password-reset', { email: EMAIL }, headers);
+  }
+}
+
+async function submitWrongCodes(api: Api, code: string, tryCount: number, headers?: Record<string, string>) {
+  const body = { email: EMAIL, code: code === '00000000' ? '11111111' : '00000000', password: NEW_PASSWORD };
+  for (let index = 0; index < tryCount; index += 1) {
+    await api.guest.post('/auth/password-reset/confirm', body, headers);
+  }
 }
 
 async function startSmtpServer() {
@@ -97,18 +109,6 @@ test('a code expires after 15 minutes', async () => {
   expectError(await confirmReset(api, code), 'invalid_reset_code');
 });
 
-test('a code works after four wrong tries', async () => {
-  const { api, code } = await startReset();
-  await submitWrongCodes(api, code, 4);
-  expect((await confirmReset(api, code)).status).toBe(200);
-});
-
-test('a code is void after five wrong tries', async () => {
-  const { api, code } = await startReset();
-  await submitWrongCodes(api, code, 5);
-  expectError(await confirmReset(api, code), 'invalid_reset_code');
-});
-
 test('a new code voids the previous one', async () => {
   const { api, code } = await startReset();
   await requestReset(api);
@@ -134,4 +134,45 @@ test('a failed delivery is logged and not revealed', async () => {
   await api.registerUser(EMAIL);
   expect((await requestReset(api)).status).toBe(204);
   expect(api.logLines.join()).toContain('password reset mail failed');
+});
+
+describe('wrong codes', () => {
+  test('an IP address may try again after four', async () => {
+    const { api, code } = await startReset();
+    await submitWrongCodes(api, code, 4);
+    expect((await confirmReset(api, code)).status).toBe(200);
+  });
+
+  test('an IP address is refused after five, even with the right code', async () => {
+    const { api, code } = await startReset();
+    await submitWrongCodes(api, code, 5);
+    expectError(await confirmReset(api, code), 'rate_limited');
+  });
+
+  test("those of another IP address do not block the owner's code", async () => {
+    const { api, code } = await startReset();
+    await submitWrongCodes(api, code, 51, createProxyHeaders(0));
+    expect((await confirmReset(api, code)).status).toBe(200);
+  });
+
+  test('every IP address is refused after 50 for one e-mail address', async () => {
+    const { api, code } = await startReset();
+    for (let index = 0; index < 10; index += 1)
+      await submitWrongCodes(api, code, 5, createProxyHeaders(index));
+    expectError(await confirmReset(api, code), 'rate_limited');
+  });
+});
+
+describe('reset requests', () => {
+  test("those of another IP address do not block the owner's", async () => {
+    const { api } = await startReset();
+    await requestResets(api, 21, createProxyHeaders(0));
+    expect((await requestReset(api)).status).toBe(204);
+  });
+
+  test('an e-mail address gets at most 20 mails an hour from all IP addresses', async () => {
+    const { api } = await startReset();
+    for (let index = 0; index < 5; index += 1) await requestResets(api, 5, createProxyHeaders(index));
+    expect(api.sentMail).toHaveLength(20);
+  });
 });

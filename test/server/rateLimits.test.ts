@@ -78,7 +78,7 @@ describe('the release limits', () => {
     expect(await collectStatuses(11, () => logIn(email, PASSWORD))).toEqual(Array(11).fill(200));
   });
 
-  test('send at most five reset mails an hour to one address', async () => {
+  test('send at most five reset mails an hour for one e-mail and IP address', async () => {
     const { email } = await api.registerUser();
     await collectStatuses(6, () => api.guest.post('/auth/password-reset', { email }));
     expect(api.sentMail).toHaveLength(5);
