@@ -4,13 +4,13 @@ import type { Content } from '@/core/contentExport';
 import type { Article, TestPack } from '@/core/schemas/content';
 import { savePublishedBands } from '@/server/ai/publishedBands';
 import { readContent } from '@/server/content/publishedContent';
-import { findVersionConflict, isJsonEqual } from '@/server/content/revisionRules';
+import { describeRevisionConflict, findVersionConflict, isJsonEqual } from '@/server/content/revisionRules';
 import { getStatement } from '@/server/database/statements';
 
 export interface PublishReport {
   testIds: string[];
   articleIds: string[];
-  /** One message for each test or article that was edited without raising its revision, and so was skipped. */
+  /** One message for each skipped test or article: it differs from the published one, but has no higher revision. */
   warnings: string[];
 }
 
@@ -50,11 +50,11 @@ function selectNewerEntries<Entry>(comparisons: Comparison<Entry>[]): Entry[] {
 
 function describeSkippedEdits(kind: 'test' | 'article', comparisons: Comparison<object>[]): string[] {
   return comparisons
-    .filter(({ revision, publishedRevision }) => revision === publishedRevision)
+    .filter(({ revision, publishedRevision }) => revision <= publishedRevision)
     .filter(({ entry, publishedEntry }) => publishedEntry && !isJsonEqual(entry, publishedEntry))
     .map(
-      ({ id, revision }) =>
-        `${kind} ${id}: content changed, but revision ${revision} is already published. Set revision to ${revision + 1}.`,
+      ({ id, revision, publishedRevision }) =>
+        `${kind} ${id}: ${describeRevisionConflict(revision, publishedRevision)}`,
     );
 }
 

@@ -28,12 +28,26 @@ export function findVersionConflict(pack: TestPack, publishedPack: TestPack): st
   const { id, version, revision } = pack.test;
   const published = publishedPack.test;
   if (revision < published.revision || version > published.version) return undefined;
+  const needsNewVersion = !isJsonEqual(getVersionedParts(pack), getVersionedParts(publishedPack));
   if (version < published.version) {
-    return `test ${id}: version ${version} is below the published version ${published.version}.`;
+    const requiredVersion = needsNewVersion ? published.version + 1 : published.version;
+    return `test ${id}: version ${version} is below the published version ${published.version}. Set version to ${requiredVersion}.`;
   }
-  if (isJsonEqual(getVersionedParts(pack), getVersionedParts(publishedPack))) return undefined;
+  if (!needsNewVersion) return undefined;
   return (
     `test ${id}: items or scoring changed, but version ${version} is already published. ` +
     `Set version to ${version + 1} and revision to at least ${published.revision + 1}.`
+  );
+}
+
+/** `revision` is at most `publishedRevision`. If it is lower, the file may be an outdated copy. */
+export function describeRevisionConflict(revision: number, publishedRevision: number): string {
+  const requiredRevision = publishedRevision + 1;
+  if (revision === publishedRevision) {
+    return `content changed, but revision ${revision} is already published. Set revision to ${requiredRevision}.`;
+  }
+  return (
+    `revision ${revision} is below the published revision ${publishedRevision}. ` +
+    `Use the newer file, or set revision to ${requiredRevision} to replace it.`
   );
 }

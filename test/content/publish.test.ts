@@ -49,6 +49,11 @@ test('publishes nothing when one edit keeps its old revision', () => {
   expect(readPublishedTests()).toMatchObject([{ title: 'Sample' }]);
 });
 
+test('refuses an edit whose revision is below the published one, and names the revision to set', () => {
+  publishTests(createTest({ revision: 5 }));
+  expect(() => publishTests(createTest({ title: 'Renamed', revision: 2 }))).toThrow('set revision to 6');
+});
+
 test('publishes nothing that breaks an editorial rule', () => {
   expect(() => publishTests(createTest({ icon: 'kompass', revision: 2 }))).toThrow('no icon called');
   expect(readPublishedTests()).toMatchObject([{ revision: 1 }]);

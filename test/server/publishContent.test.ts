@@ -32,9 +32,18 @@ test('higher revisions and new entries are published and reported', () => {
   expect(report).toEqual({ testIds: ['free', 'new'], articleIds: ['first-article'], warnings: [] });
 });
 
-test('a lower revision is skipped', () => {
-  publishPacks(createPack('free', { revision: 2, version: 2, itemCount: 4 }));
-  expect(publishContent(database, CONTENT)).toEqual(EMPTY_REPORT);
+test('a lower revision is skipped with a warning', () => {
+  publishContent(database, {
+    packs: [createPack('free', { revision: 2, version: 2, itemCount: 4 })],
+    articles: [createArticle('first-article', { revision: 4 })],
+  });
+  expect(publishContent(database, CONTENT)).toEqual({
+    ...EMPTY_REPORT,
+    warnings: [
+      'test free: revision 1 is below the published revision 2. Use the newer file, or set revision to 3 to replace it.',
+      'article first-article: revision 1 is below the published revision 4. Use the newer file, or set revision to 5 to replace it.',
+    ],
+  });
 });
 
 test('an edit under the published revision is skipped with a warning', () => {
@@ -74,10 +83,18 @@ describe('versions', () => {
     expect(publishPacks(pack).testIds).toEqual(['free']);
   });
 
-  test('a lower version is refused', () => {
-    publishPacks(createPack('free', { revision: 2, version: 2 }));
-    expect(() => publishPacks(createPack('free', { revision: 3 }))).toThrow('below the published version 2');
-  });
+  test.each([
+    ['the same', 3, 2],
+    ['changed', 4, 3],
+  ])(
+    'a lower version with %s items is refused with the version to set',
+    (_name, itemCount, expectedVersion) => {
+      publishPacks(createPack('free', { revision: 2, version: 2, itemCount: 3 }));
+      expect(() => publishPacks(createPack('free', { revision: 3, itemCount }))).toThrow(
+        `below the published version 2. Set version to ${expectedVersion}.`,
+      );
+    },
+  );
 
   test('a refusal publishes none of the other packs', () => {
     expect(() => publishPacks(createPack('new'), createPack('free', { itemCount: 4 }))).toThrow();
