@@ -2,6 +2,7 @@ import { getProminence, joinScores, type ScoredScale } from '@/core/ranking';
 import type { GoalTemplate, Short, Test, TestPack } from '@/core/schemas/content';
 import type { Goal } from '@/core/schemas/records';
 import { selectShorts, type ResultOutcome } from '@/core/shorts';
+import type { SupportFlag } from '@/core/support';
 
 const SUGGESTED_ACTION_COUNT = 4;
 
@@ -50,9 +51,13 @@ function getPriority(scale: ScoredScale, reason: ActionReason, lead: Test['lead'
 }
 
 /** The few actions that best fit `result`, best first. */
-export function suggestActions(pack: TestPack, result: ResultOutcome): RankedAction[] {
+export function suggestActions(
+  pack: TestPack,
+  result: ResultOutcome,
+  currentFlags: SupportFlag[],
+): RankedAction[] {
   const scales = joinScores(pack, result.scores);
-  return selectShorts(pack, result)
+  return selectShorts(pack, result, currentFlags)
     .flatMap((short) => {
       const action = toAction(short);
       const scale = scales.find(({ category }) => category.id === short.categoryId);

@@ -6,6 +6,7 @@ import { getBandCue, getTypeCues, MAX_SCENE_CUE_COUNT } from '@/core/sceneCues';
 import type { TestPack } from '@/core/schemas/content';
 import type { Answer, AttemptWithAnswers, Result } from '@/core/schemas/records';
 import { scoreAnswers } from '@/core/scoring';
+import type { SupportFlag } from '@/core/support';
 import { findPortrait } from '@/core/typeAxes';
 
 /** On a short symptom screener, one answer throughout is a common and truthful response. */
@@ -68,4 +69,9 @@ export function getLatestResults(results: Result[]): Result[] {
     if (!latestByTestId.has(result.testId)) latestByTestId.set(result.testId, result);
   }
   return [...latestByTestId.values()];
+}
+
+/** The flags that still apply. A retake without a flag clears it. */
+export function getCurrentFlags(results: Result[]): SupportFlag[] {
+  return getLatestResults(results).flatMap(({ supportFlags }) => supportFlags);
 }

@@ -2,6 +2,7 @@ import { getReadableShortCount, type Tier } from '@/core/access';
 import type { Short, TestPack } from '@/core/schemas/content';
 import type { Result } from '@/core/schemas/records';
 import { selectShorts, type ResultShortProgress } from '@/core/shorts';
+import type { SupportFlag } from '@/core/support';
 
 export const MAX_SINGLE_CHAPTER_SHORT_COUNT = 16;
 const MAX_SCALES_PER_CHAPTER = 5;
@@ -14,7 +15,13 @@ export interface Chapter {
   scaleNames: string[];
 }
 
-/** A result's Shorts as one tier sees them. It holds no text of a locked Short. */
+/** What decides which of a result's Shorts a person may read. */
+export interface ShortAccess {
+  tier: Tier;
+  currentFlags: SupportFlag[];
+}
+
+/** A result's Shorts as one person sees them. It holds no text of a locked Short. */
 export interface ShortDeck {
   shorts: Short[];
   chapters: Chapter[];
@@ -41,8 +48,12 @@ function getChapterStartIndexes(shorts: Short[]): number[] {
   );
 }
 
-export function buildShortDeck(pack: TestPack, result: Result, tier: Tier): ShortDeck {
-  const allShorts = selectShorts(pack, result);
+export function buildShortDeck(
+  pack: TestPack,
+  result: Result,
+  { tier, currentFlags }: ShortAccess,
+): ShortDeck {
+  const allShorts = selectShorts(pack, result, currentFlags);
   const shorts = allShorts.slice(0, getReadableShortCount(allShorts.length, tier));
   const lockedShorts = allShorts.slice(shorts.length);
   const chapters = getChapterStartIndexes(shorts).map((startIndex, chapterIndex, startIndexes) => {

@@ -1,7 +1,11 @@
-import type { Tier } from '@/core/access';
 import type { Short, TestPack } from '@/core/schemas/content';
 import type { Result } from '@/core/schemas/records';
-import { buildShortDeck, getCompletedShortIds, listCompletedShorts } from '@/core/shortDeck';
+import {
+  buildShortDeck,
+  getCompletedShortIds,
+  listCompletedShorts,
+  type ShortAccess,
+} from '@/core/shortDeck';
 import type { ResultShortProgress } from '@/core/shorts';
 
 export interface CompletedShort {
@@ -23,14 +27,14 @@ export function buildShortReview(
   pack: TestPack,
   results: Result[],
   progressByResultId: Record<string, ResultShortProgress>,
-  tier: Tier,
+  access: ShortAccess,
 ): ShortReview {
   const [latestResult] = results;
-  const latestDeck = buildShortDeck(pack, latestResult, tier);
+  const latestDeck = buildShortDeck(pack, latestResult, access);
   const completedById = new Map<string, CompletedShort>();
   for (const result of results.filter(({ id }) => id in progressByResultId)) {
     const completedIds = getCompletedShortIds(progressByResultId[result.id]);
-    for (const short of listCompletedShorts(buildShortDeck(pack, result, tier).shorts, completedIds)) {
+    for (const short of listCompletedShorts(buildShortDeck(pack, result, access).shorts, completedIds)) {
       if (!completedById.has(short.id)) completedById.set(short.id, { short, result });
     }
   }

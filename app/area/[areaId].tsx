@@ -12,7 +12,9 @@ import { Screen, ScreenBody } from '@/components/kit/Screen';
 import { SectionTitle } from '@/components/kit/SectionTitle';
 import { TopBar } from '@/components/kit/TopBar';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
+import { SupportCard } from '@/components/support/SupportCard';
 import { getAreaProgress, getCompletedTestIds } from '@/core/library';
+import { getCurrentFlags } from '@/core/results';
 import { useTests } from '@/store/content';
 import { useResults } from '@/store/results';
 
@@ -29,6 +31,7 @@ export default function AreaReviewScreen(): ReactElement {
       <TopBar />
       <ScreenBody>
         <AreaHeader {...progress} />
+        <SupportCard flags={getCurrentFlags(results)} />
         {results.length === 0 ? (
           <EmptyAreaCard areaId={progress.areaId} />
         ) : (

@@ -9,7 +9,7 @@ import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { toAction, type Action } from '@/core/actions';
 import { selectShorts } from '@/core/shorts';
 import { closeGoalScreen, getGuestAddPath } from '@/store/planNavigation';
-import { useResult } from '@/store/results';
+import { useCurrentFlags, useResult } from '@/store/results';
 import { useTier } from '@/store/useSessionStore';
 
 function PendingAddition({ action, resultId }: { action: Action; resultId: string }): ReactElement {
@@ -26,6 +26,7 @@ function PendingAddition({ action, resultId }: { action: Action; resultId: strin
 export default function AddActionScreen(): ReactElement {
   const { resultId, shortId } = useLocalSearchParams<{ resultId: string; shortId: string }>();
   const result = useResult(resultId);
+  const currentFlags = useCurrentFlags();
   const tier = useTier();
   if (!result) return <NotFoundScreen />;
   if (tier === 'guest') return <Redirect href={getGuestAddPath(resultId, shortId)} />;
@@ -33,7 +34,7 @@ export default function AddActionScreen(): ReactElement {
   return (
     <PackGate testId={result.testId}>
       {(pack) => {
-        const action = selectShorts(pack, result)
+        const action = selectShorts(pack, result, currentFlags)
           .map(toAction)
           .find((candidate) => candidate?.shortId === shortId);
         return action ? <PendingAddition action={action} resultId={resultId} /> : <NotFoundScreen />;

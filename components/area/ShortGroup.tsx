@@ -17,6 +17,7 @@ import { buildShortReview, type ShortReview } from '@/core/shortReview';
 import { getApiErrorCode } from '@/lib/api/ApiError';
 import { getPaywallPath } from '@/lib/navigation';
 import { useTestPack } from '@/store/content';
+import { useCurrentFlags } from '@/store/results';
 import { useRecordTable } from '@/store/useRecordStore';
 import { useTier } from '@/store/useSessionStore';
 
@@ -55,7 +56,8 @@ function GroupSummary({ result, review }: { result: Result; review: ShortReview 
 
 function LoadedShortGroup({ pack, results }: ShortGroupProps & { pack: TestPack }): ReactElement {
   const { t } = useTranslation('area');
-  const review = buildShortReview(pack, results, useRecordTable('shortProgress'), useTier());
+  const access = { tier: useTier(), currentFlags: useCurrentFlags() };
+  const review = buildShortReview(pack, results, useRecordTable('shortProgress'), access);
   const [latestResult] = results;
 
   return (

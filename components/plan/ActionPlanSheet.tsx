@@ -11,6 +11,7 @@ import { suggestActions, type Action } from '@/core/actions';
 import type { TestPack } from '@/core/schemas/content';
 import type { Result } from '@/core/schemas/records';
 import { openPlan } from '@/store/planNavigation';
+import { useCurrentFlags } from '@/store/results';
 
 interface ActionPlanSheetProps {
   result: Result;
@@ -20,7 +21,8 @@ interface ActionPlanSheetProps {
 
 export function ActionPlanSheet({ result, pack, onClose }: ActionPlanSheetProps): ReactElement {
   const { t } = useTranslation('plan');
-  const actions = useMemo(() => suggestActions(pack, result), [pack, result]);
+  const currentFlags = useCurrentFlags();
+  const actions = useMemo(() => suggestActions(pack, result, currentFlags), [pack, result, currentFlags]);
 
   const addAction = async (action: Action): Promise<void> => {
     // The sheet covers the snackbar and the Account screen, so it speaks a success and closes on anything else.

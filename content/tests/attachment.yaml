@@ -319,6 +319,7 @@ scales:
           title: "Swap the hint for a question"
           body: "Going quiet to see whether someone notices tends to lengthen the wait. With a person who treats you well, practise the direct version: ‘That felt a bit flat earlier. Are we all right?’ Then take their answer as the answer."
           goal: { title: "Ask plainly instead of hinting", category: love, perWeek: 1 }
+          confronts: true
       - id: high
         from: 4.75
         label: "Fears love will fade"

@@ -167,7 +167,7 @@ export const shortSchema = z.object({
   order: positiveIntegerSchema,
   /** Present on every action. */
   goal: goalTemplateSchema.optional(),
-  /** Advises raising something with a partner, so a `partner-fear` result withholds it. */
+  /** Advises raising something with a partner, so a `partner-fear` flag withholds it. */
   confronts: z.boolean().optional(),
 });
 

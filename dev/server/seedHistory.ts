@@ -95,7 +95,7 @@ function seedEntry(database: Database, userId: string, pack: TestPack, entry: Hi
     return;
   }
   const result = completeAttempt(database, userId, { attempt, answers });
-  const shorts = selectShorts(pack, result);
+  const shorts = selectShorts(pack, result, []);
   for (const short of shorts.slice(0, entry.readShortCount)) {
     saveShortProgress(database, userId, {
       shortId: short.id,

@@ -79,7 +79,7 @@ describe.each(loadContent().packs)('$test.id, with all-low, all-high and random 
 
   test('gives an action with a goal among the free Shorts', () => {
     for (const result of results) {
-      expect(selectShorts(pack, result).slice(0, FREE_SHORT_COUNT)).toContainEqual(
+      expect(selectShorts(pack, result, []).slice(0, FREE_SHORT_COUNT)).toContainEqual(
         expect.objectContaining({ kind: 'action', goal: expect.anything() }),
       );
     }

@@ -33,6 +33,7 @@ function suggestForScales(scales: Record<string, ScaleOutline>, lead: Test['lead
       pack,
       outlines.map(([, [, answer]]) => answer),
     ),
+    [],
   );
 }
 
@@ -83,7 +84,7 @@ describe('suggestActions', () => {
   test('a flagged scale comes first, even when every other is less favourable', () => {
     const { scores } = simulateResult('relationship-check-up', { wellbeing: 0.1 });
     const supportFlags = [{ topic: 'partner-fear' as const, categoryId: 'relationship-check-up.safety' }];
-    const [firstAction] = suggestActions(getPack('relationship-check-up'), { scores, supportFlags });
+    const [firstAction] = suggestActions(getPack('relationship-check-up'), { scores, supportFlags }, []);
     expect(firstAction).toMatchObject({ reason: 'safety', shortId: expect.stringContaining('.safety.') });
   });
 
@@ -92,16 +93,16 @@ describe('suggestActions', () => {
     const confrontingPack = { ...pack, shorts: pack.shorts.map((short) => ({ ...short, confronts: true })) };
     const { scores } = simulateResult('relationship-check-up');
     const supportFlags = [{ topic: 'partner-fear' as const, categoryId: 'relationship-check-up.safety' }];
-    expect(suggestActions(confrontingPack, { scores, supportFlags })).toEqual([]);
+    expect(suggestActions(confrontingPack, { scores, supportFlags }, [])).toEqual([]);
   });
 
   test('the longest test gives four suggestions', () => {
-    expect(suggestActions(getPack('inventory'), simulateResult('inventory'))).toHaveLength(4);
+    expect(suggestActions(getPack('inventory'), simulateResult('inventory'), [])).toHaveLength(4);
   });
 
   test('suggestions contain the text of no Short', () => {
     const pack = getPack('type');
-    const serialised = JSON.stringify(suggestActions(pack, simulateResult('type')));
+    const serialised = JSON.stringify(suggestActions(pack, simulateResult('type'), []));
     expect(pack.shorts.filter(({ body }) => serialised.includes(body))).toEqual([]);
   });
 });

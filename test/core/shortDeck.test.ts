@@ -1,23 +1,25 @@
-import { buildShortDeck, getChapterIndex, getOpeningIndex } from '@/core/shortDeck';
+import { buildShortDeck, getChapterIndex, getOpeningIndex, type ShortAccess } from '@/core/shortDeck';
 import { selectShorts } from '@/core/shorts';
 import { getPack } from '@/test/support/packs';
 import { simulateResult } from '@/test/support/simulateResult';
 
+const PREMIUM_ACCESS: ShortAccess = { tier: 'premium', currentFlags: [] };
+
 function buildPremiumDeck(testId: string) {
-  return buildShortDeck(getPack(testId), simulateResult(testId), 'premium');
+  return buildShortDeck(getPack(testId), simulateResult(testId), PREMIUM_ACCESS);
 }
 
 describe.each(['guest', 'free'] as const)('the deck of the %s tier', (tier) => {
   const pack = getPack('type');
   const result = simulateResult('type');
-  const deck = buildShortDeck(pack, result, tier);
+  const deck = buildShortDeck(pack, result, { tier, currentFlags: [] });
 
   test('holds the first three Shorts and counts the rest', () => {
-    expect(deck).toMatchObject({ shorts: selectShorts(pack, result).slice(0, 3), lockedCount: 5 });
+    expect(deck).toMatchObject({ shorts: selectShorts(pack, result, []).slice(0, 3), lockedCount: 5 });
   });
 
   test('does not open at a locked Short', () => {
-    expect(getOpeningIndex(deck, new Set(), selectShorts(pack, result)[3].id)).toBe(0);
+    expect(getOpeningIndex(deck, new Set(), selectShorts(pack, result, [])[3].id)).toBe(0);
   });
 });
 
@@ -28,7 +30,7 @@ test('a premium deck locks nothing', () => {
 test('a result whose bands have left the pack has an empty deck', () => {
   const result = simulateResult('anxiety');
   const scores = result.scores.map((score) => ({ ...score, bandId: 'removed' }));
-  expect(buildShortDeck(getPack('anxiety'), { ...result, scores }, 'premium').shorts).toEqual([]);
+  expect(buildShortDeck(getPack('anxiety'), { ...result, scores }, PREMIUM_ACCESS).shorts).toEqual([]);
 });
 
 describe('chapters', () => {

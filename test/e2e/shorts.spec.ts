@@ -13,7 +13,7 @@ const READING_TIME_MS = 1500;
 
 async function seedShorts(account: TestAccount, testId: string, getValue?: () => number) {
   const result = await seedResult(account, testId, { getValue });
-  return { shorts: selectShorts(getPack(testId), result), path: `/result/${result.id}/shorts` };
+  return { shorts: selectShorts(getPack(testId), result, []), path: `/result/${result.id}/shorts` };
 }
 
 /** Adjacent cards are hidden from the accessibility tree. */

@@ -19,7 +19,7 @@ export async function seedResultHistory(account: TestAccount, resultCount: numbe
     const result = await seedResult(account, pack.test.id, {
       daysAgo: 1 + (index * HISTORY_DAYS) / resultCount,
     });
-    const shortProgress = selectShorts(pack, result).map(({ id }) => ({
+    const shortProgress = selectShorts(pack, result, []).map(({ id }) => ({
       shortId: id,
       resultId: result.id,
       completedAt: result.createdAt,

@@ -12,6 +12,7 @@ import { SupportCard } from '@/components/support/SupportCard';
 import type { TestPack } from '@/core/schemas/content';
 import type { Result } from '@/core/schemas/records';
 import { buildShortDeck } from '@/core/shortDeck';
+import { useCurrentFlags } from '@/store/results';
 import { useTier } from '@/store/useSessionStore';
 
 /** For a result none of whose bands is still in its test's pack. */
@@ -36,7 +37,7 @@ function OutdatedShorts({ result }: { result: Result }): ReactElement {
 
 function ResultShorts({ result, pack }: { result: Result; pack: TestPack }): ReactElement {
   const { shortId } = useLocalSearchParams<{ shortId?: string }>();
-  const deck = buildShortDeck(pack, result, useTier());
+  const deck = buildShortDeck(pack, result, { tier: useTier(), currentFlags: useCurrentFlags() });
   if (deck.shorts.length === 0) return <OutdatedShorts result={result} />;
   return (
     <>

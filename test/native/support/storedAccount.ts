@@ -35,7 +35,7 @@ const completedAttempts = [
 const results = completedAttempts.map((attempt) => buildResult(getPack(attempt.attempt.testId), attempt));
 
 export const [typeResult, bigFiveResult] = results;
-export const shorts = selectShorts(getPack('big-five'), bigFiveResult);
+export const shorts = selectShorts(getPack('big-five'), bigFiveResult, []);
 export const [article] = getContent().articles;
 export const goal = buildGoal({ reminderDays: [1, 3], sourceResultId: bigFiveResult.id });
 export const pausedGoal = buildGoal({ id: 'stretch', title: 'Stretch', status: 'paused' });

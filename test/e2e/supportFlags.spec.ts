@@ -1,0 +1,59 @@
+import { suggestActions } from '@/core/actions';
+import { selectShorts } from '@/core/shorts';
+import { getAnswerForPoints } from '@/test/core/scoreScales';
+import { getButton, getText, openSignedIn } from '@/test/e2e/support/appActions';
+import { auditScreen } from '@/test/e2e/support/auditScreen';
+import { expect, test } from '@/test/e2e/support/fixtures';
+import { createAccount, seedResult } from '@/test/support/accounts';
+import { getPack } from '@/test/support/packs';
+
+test.describe('after fear is reported in Relationship check-up', () => {
+  const copingPack = getPack('couple-coping');
+
+  /** The newer result is an unflagged one of Coping as a couple. */
+  async function seedCoupleResults(server: { url: string }) {
+    const account = await createAccount(server, 'premium');
+    await seedResult(account, 'relationship-check-up', {
+      daysAgo: 2,
+      getValue: (item) => getAnswerForPoints(item, item.support ? 4 : 5),
+    });
+    const copingResult = await seedResult(account, 'couple-coping');
+    return { account, copingResult, unfilteredShorts: selectShorts(copingPack, copingResult, []) };
+  }
+
+  test('Area Review shows the support card', async ({ page, server }) => {
+    const { account } = await seedCoupleResults(server);
+    await openSignedIn(page, account, '/area/family_love');
+    await expect(page.getByRole('region', { name: 'Support' })).toBeInViewport({ ratio: 1 });
+    await auditScreen(page, 'area-support');
+  });
+
+  test('Area Review and Shorts omit another test’s confronting actions', async ({ page, server }) => {
+    const { account, unfilteredShorts } = await seedCoupleResults(server);
+    const expectedCount = unfilteredShorts.filter(({ confronts }) => !confronts).length;
+    expect(expectedCount).toBeLessThan(unfilteredShorts.length);
+
+    await openSignedIn(page, account, '/area/family_love');
+    const copingGroup = page.getByRole('group', { name: copingPack.test.title });
+    await expect(copingGroup).toContainText(`0 of ${expectedCount} read`);
+    await copingGroup.getByRole('button').click();
+    await expect(getText(page, `1 of ${expectedCount}`)).toBeVisible();
+  });
+
+  test('Plan and the action sheet omit another test’s confronting actions', async ({ page, server }) => {
+    const { account, copingResult, unfilteredShorts } = await seedCoupleResults(server);
+    const { template } = suggestActions(copingPack, copingResult, []).find(({ shortId }) =>
+      unfilteredShorts.some(({ id, confronts }) => id === shortId && confronts),
+    )!;
+    const expectActionOmitted = async () => {
+      await expect(getButton(page, /^Add to plan: /)).toHaveCount(4);
+      await expect(getText(page, template.title)).toBeHidden();
+    };
+
+    await openSignedIn(page, account, '/plan');
+    await expectActionOmitted();
+    await page.goto(`/result/${copingResult.id}`);
+    await getButton(page, 'Add actions to plan').click();
+    await expectActionOmitted();
+  });
+});
