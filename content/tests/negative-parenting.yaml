@@ -146,6 +146,7 @@ scales:
         label: "Has been rough at times"
         meaning: "You have hit, hurt or roughly handled your child lately, and even once is worth acting on."
         motifs: [lantern, stepping-stones]
+        support: child-harm
         insight:
           title: "A moment you probably still remember"
           body: "It may have been over in a second, and it took courage to record it here. Being hit or handled roughly frightens and can injure a child, even when it is rare and even from someone they love. It needs to stop, and with a plan and some support it can."
@@ -158,6 +159,7 @@ scales:
         label: "Needs help to keep hands safe"
         meaning: "Force has been used repeatedly or in several ways, and your child needs it to stop now."
         motifs: [lighthouse, cabin]
+        support: child-harm
         insight:
           title: "This is too much to fix alone"
           body: "You may be overwhelmed, or doing what was once done to you. Neither puts you beyond help, and neither makes it safe. Hitting and shaking can cause serious harm, and no behaviour of a child’s deserves them. Parents do stop, most often after telling someone the truth, as you have begun to here."

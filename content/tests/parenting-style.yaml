@@ -271,6 +271,7 @@ scales:
         label: "Force has crept in"
         meaning: "You have used or threatened physical punishment, which is unsafe for a child even when it is rare."
         motifs: [stepping-stones, cabin]
+        support: child-harm
         insight:
           title: "The last resort is worth retiring"
           body: "Many loving parents were raised with smacks and reach for one when nothing else seems to work. Thank you for being truthful about it. Research links physical punishment with more difficult behaviour and more distress in children, and even the threat is frightening. Your child is safer with none at all."
@@ -283,6 +284,7 @@ scales:
         label: "Time to stop using force"
         meaning: "Physical punishment or the threat of it has become part of your discipline, and it puts your child at risk."
         motifs: [lighthouse, lantern]
+        support: child-harm
         insight:
           title: "Your child needs to be safe with you"
           body: "Wanting a well-behaved child is a good aim, and hurting them is a dangerous way to pursue it. Force tends to grow as it stops working, and it can injure both body and trust. In many countries it is also against the law. Families do leave it behind, and yours can."

@@ -105,6 +105,7 @@ scales:
         label: "Not always feeling safe"
         meaning: "At least one of your answers describes fear, control or harm, which matters even if it is rare."
         motifs: [lantern, lighthouse]
+        support: partner-fear
         insight:
           title: "Once in a while still counts"
           body: "Most days may be fine, which makes it tempting to file the other times under stress or drink. Yet a single frightening evening can change what you dare to say for months. You do not need bruises, certainty or a name for it to speak to a confidential domestic abuse helpline."
