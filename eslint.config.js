@@ -40,8 +40,11 @@ module.exports = defineConfig([
     [{ regex: '^(?!@/|\\./|zod$|dayjs)', message: 'core/ has no React and no I/O.' }],
   ),
   restrictImports(['index.ts', 'startApp.tsx'], ALLOWED_IMPORTS.app),
-  // These entry points publish the repository's packs to the server's database.
-  restrictImports(['server/main.ts', 'content/tool/commands/publish.ts'], ['server', 'content', 'core']),
+  // These modules publish the repository's packs to the server's database.
+  restrictImports(
+    ['server/content/publishAtStart.ts', 'content/tool/commands/publish.ts'],
+    ['server', 'content', 'core'],
+  ),
   {
     files: ['**/*.{ts,tsx}'],
     ignores: ['test/**'],

@@ -2,11 +2,6 @@ import { once } from 'node:events';
 import { createServer, type RequestListener, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
-import type { Database } from 'better-sqlite3';
-import type { Logger } from 'pino';
-
-import type { Content } from '@/core/contentExport';
-import { publishContent, PublishError } from '@/server/content/publishContent';
 import type { AppDependencies } from '@/server/context';
 import { createApp } from '@/server/createApp';
 import { SECOND_MS } from '@/server/durations';
@@ -15,18 +10,6 @@ import { SECOND_MS } from '@/server/durations';
 const KEEP_ALIVE_TIMEOUT_MS = 65 * SECOND_MS;
 const SHUTDOWN_TIMEOUT_MS = 8 * SECOND_MS;
 const IDLE_CHECK_INTERVAL_MS = 50;
-
-/** A refused publish is logged, not fatal: the content published earlier is still valid. */
-export function publishAtStart(database: Database, content: Content, logger: Logger): void {
-  try {
-    const { testIds, articleIds, warnings } = publishContent(database, content);
-    logger.info({ testCount: testIds.length, articleCount: articleIds.length }, 'published content');
-    for (const warning of warnings) logger.warn(warning);
-  } catch (error) {
-    if (!(error instanceof PublishError)) throw error;
-    logger.error(error.message);
-  }
-}
 
 async function closeServer(server: Server): Promise<void> {
   server.close();

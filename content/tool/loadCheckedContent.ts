@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { buildContent } from '@/content/build/buildContent';
+import { buildContent, type ContentBuild } from '@/content/build/buildContent';
 import { assertNoProblems, type Problem } from '@/content/build/problems';
 import { listFiles, SOURCE_EXTENSIONS } from '@/content/build/sourceFiles';
 import { checkArticles } from '@/content/tool/rules/articles';
@@ -40,13 +40,16 @@ function checkFileExtensions(contentDirectory: string): Problem[] {
   );
 }
 
+export function checkEditorialRules(build: ContentBuild, contentDirectory: string): Problem[] {
+  return [
+    ...checkFileExtensions(contentDirectory),
+    ...EDITORIAL_RULES.flatMap((checkRule) => checkRule(build)),
+  ];
+}
+
 /** Like `loadContent`, but its ContentError also holds every breach of an editorial rule. */
 export function loadCheckedContent(contentDirectory: string): Content {
   const build = buildContent(contentDirectory);
-  assertNoProblems([
-    ...build.problems,
-    ...checkFileExtensions(contentDirectory),
-    ...EDITORIAL_RULES.flatMap((checkRule) => checkRule(build)),
-  ]);
+  assertNoProblems([...build.problems, ...checkEditorialRules(build, contentDirectory)]);
   return build.content;
 }

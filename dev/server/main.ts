@@ -1,15 +1,15 @@
 import express from 'express';
 
-import { loadContent } from '@/content/build/loadContent';
 import { seedLogins } from '@/dev/server/seedLogins';
 import { createStandIns } from '@/dev/server/standIns';
 import { createStoreAccountRouter } from '@/dev/server/storeAccount';
+import { publishAtStart } from '@/server/content/publishAtStart';
 import { createApp } from '@/server/createApp';
 import { getDatabasePath, openDatabase } from '@/server/database/openDatabase';
 import { exitWithError } from '@/server/exitWithError';
 import { createLogger } from '@/server/logger';
 import { readSettings } from '@/server/settings';
-import { publishAtStart, startServer } from '@/server/startServer';
+import { startServer } from '@/server/startServer';
 
 async function main(): Promise<void> {
   const settings = readSettings({
@@ -20,7 +20,7 @@ async function main(): Promise<void> {
   });
   const logger = createLogger(settings.LOG_LEVEL);
   const database = openDatabase(getDatabasePath(settings.DATA_DIR));
-  publishAtStart(database, loadContent(), logger);
+  publishAtStart(database, logger);
   await seedLogins(database);
   const dependencies = { database, settings, services: createStandIns(settings), logger };
   await startServer(dependencies, express().use(createStoreAccountRouter(settings), createApp(dependencies)));

@@ -4,8 +4,6 @@ import type { TestPack } from '@/core/schemas/content';
 import { publishContent } from '@/server/content/publishContent';
 import { findPackVersion, getPublishedContent } from '@/server/content/publishedContent';
 import { openDatabase } from '@/server/database/openDatabase';
-import { createLogger } from '@/server/logger';
-import { publishAtStart } from '@/server/startServer';
 import { CONTENT, createArticle, createPack } from '@/test/server/support/contentFixtures';
 
 const EMPTY_REPORT = { testIds: [], articleIds: [], warnings: [] };
@@ -99,16 +97,6 @@ describe('versions', () => {
   test('a refusal publishes none of the other packs', () => {
     expect(() => publishPacks(createPack('new'), createPack('free', { itemCount: 4 }))).toThrow();
     expect(listTestIds()).not.toContain('new');
-  });
-
-  test('a refusal at server start is logged, not thrown', () => {
-    const write = jest.fn();
-    publishAtStart(
-      database,
-      { packs: [createPack('free', { itemCount: 4 })], articles: [] },
-      createLogger('error', { write }),
-    );
-    expect(write).toHaveBeenCalledWith(expect.stringContaining('test free: items or scoring changed'));
   });
 
   test('an earlier version is kept', () => {
