@@ -50,9 +50,13 @@ export function createVisualsRouter({
     return store.findVisual(scene, services.painter?.isAiGenerated ?? true);
   }
 
-  function isStoredOrQueued(request: Request): boolean {
+  function startsNoJob(request: Request): boolean {
     const scene = parseScene(request);
-    return queue.hasJob(getSceneKey(scene)) || findStoredVisual(scene) !== undefined;
+    return (
+      queue.hasJob(getSceneKey(scene)) ||
+      findStoredVisual(scene) !== undefined ||
+      queue.isCallerAtLimit(getCallerKey(request))
+    );
   }
 
   function generateVisual(scene: Scene, callerKey: string): Promise<Visual | undefined> {
@@ -66,7 +70,7 @@ export function createVisualsRouter({
     skip: isSignedIn,
   });
   const limitNewJobs = createRateLimiter(rateLimits.visualJobsPerCaller, getCallerKey, {
-    skip: isStoredOrQueued,
+    skip: startsNoJob,
   });
   const router = Router();
 

@@ -3,6 +3,7 @@ import path from 'node:path';
 import { setImmediate as yieldEventLoop } from 'node:timers/promises';
 
 import { createVisualQueue, MAX_JOB_COUNT } from '@/server/ai/visuals/visualQueue';
+import { HOUR_MS } from '@/server/durations';
 import {
   MENTAL_REQUEST,
   pollVisual,
@@ -64,8 +65,29 @@ test('jobs run one at a time', async () => {
 test('a full queue refuses a new scene as unavailable', async () => {
   const queue = createVisualQueue();
   for (let index = 0; index < MAX_JOB_COUNT; index += 1)
-    void queue.waitForJob(`scene-${index}`, 'caller', runEndlessJob);
+    void queue.waitForJob(`scene-${index}`, `caller-${index}`, runEndlessJob);
   await expect(queue.waitForJob('new-scene', 'caller', runEndlessJob)).rejects.toMatchObject({
     code: 'unavailable',
   });
+});
+
+test('a caller has at most two jobs in the queue', () => {
+  const queue = createVisualQueue();
+  const sceneKeys = ['first', 'second', 'third'];
+  for (const sceneKey of sceneKeys) void queue.waitForJob(sceneKey, 'caller', runEndlessJob);
+  expect(sceneKeys.filter(queue.hasJob)).toEqual(['first', 'second']);
+});
+
+test("a caller's third scene is painted in its turn, and its polls do not count as new jobs", async () => {
+  const { user, model } = await startImageApi(undefined, {
+    rateLimits: { visualJobsPerCaller: { limit: 3, windowMs: HOUR_MS } },
+  });
+  const resumeResponses = model.pauseResponses();
+  await Promise.all(
+    ['ESTJ', 'ISTJ'].map((typeCode) => user.post('/ai/visual', { ...TYPE_REQUEST, typeCode })),
+  );
+  expect((await user.post('/ai/visual', TYPE_REQUEST)).status).toBe(202);
+
+  resumeResponses();
+  expect((await pollVisual(user, TYPE_REQUEST)).status).toBe(200);
 });
