@@ -1,6 +1,7 @@
 import { listRefreshTokens, type RefreshToken } from '@/server/accounts/identities';
 import { deleteUser } from '@/server/accounts/users';
 import type { AppContext } from '@/server/context';
+import { requireService } from '@/server/serviceCalls';
 
 /** A provider's failure does not fail the deletion. */
 async function revokeRefreshToken(
@@ -8,7 +9,7 @@ async function revokeRefreshToken(
   { provider, token }: RefreshToken,
 ): Promise<void> {
   try {
-    await services.identityProviders[provider]?.revokeToken?.(token);
+    await requireService(services.identityProviders[provider], `${provider} sign-in`).revokeToken?.(token);
   } catch (error) {
     logger.warn({ err: error, provider }, 'refresh token revocation failed');
   }

@@ -1,3 +1,4 @@
+import { saveIdentity } from '@/server/accounts/identities';
 import { DAY_MS } from '@/server/durations';
 import { createClient, PASSWORD, type RegisteredClient } from '@/test/server/support/apiClient';
 import { expectError } from '@/test/server/support/expectError';
@@ -52,6 +53,19 @@ describe('deletion', () => {
     await user.delete('/account');
     const bytes = api.database.serialize();
     expect([user.email, user.userId, 'Walk at lunch'].filter((text) => bytes.includes(text))).toEqual([]);
+  });
+
+  test('logs a refresh token that cannot be revoked because its provider is not configured', async () => {
+    const { database, logLines, registerUser } = await startApi({ services: { identityProviders: {} } });
+    const appleUser = await registerUser();
+    saveIdentity(database, {
+      provider: 'apple',
+      subject: 'subject-1',
+      userId: appleUser.userId,
+      refreshToken: 'token-1',
+    });
+    await appleUser.delete('/account');
+    expect(logLines.join()).toContain('refresh token revocation failed');
   });
 
   test('makes login fail', async () => {

@@ -166,6 +166,12 @@ describe("Apple's refresh token", () => {
     });
   });
 
+  test('has a failed revocation logged', async () => {
+    failingPath = '/auth/revoke';
+    await logInAndDeleteAccount();
+    expect(api.logLines.join()).toContain('refresh token revocation failed');
+  });
+
   test.each(['/auth/token', '/auth/revoke'])(
     'blocks neither sign-in nor deletion when %s fails',
     async (path) => {

@@ -92,7 +92,7 @@ export const settings = {
       },
       control: {
         title: 'You stay in charge',
-        text: 'Export everything from Settings whenever you like. Deleting your account removes it from Tarn at once, and from your other phones when they next connect.',
+        text: 'Export everything from Settings whenever you like. Deleting your account removes it from Tarn at once, and from your other phones when they next connect. If you used Sign in with Apple, look under it in your Apple Account settings afterwards, and remove Tarn if it’s still listed.',
       },
     },
   },
