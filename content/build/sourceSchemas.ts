@@ -91,6 +91,8 @@ export const testSourceSchema = z.strictObject({
   minutes: testSchema.shape.estMinutes,
   scoring: testSchema.shape.scoringMethod,
   centred: z.boolean().default(false),
+  /** `items` reproduce a questionnaire, so an editor can neither reword nor reorder them. */
+  officialWording: z.boolean().default(false),
   answers: z.strictObject({
     scale: testSchema.shape.answerScale,
     labels: z.array(testSchema.shape.answerOptions.element.shape.label).default([]),

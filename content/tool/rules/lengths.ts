@@ -16,6 +16,7 @@ const MAX_MODEL_LENGTH = 70;
 const MAX_LABEL_LENGTH = 32;
 const MAX_SHORT_TITLE_LENGTH = 48;
 const ITEM_WORD_COUNT: Range = { min: 1, max: 19 };
+const OFFICIAL_ITEM_WORD_COUNT: Range = { min: 1, max: 40 };
 const SHORT_WORD_COUNT: Range = { min: 25, max: 70 };
 const ARTICLE_WORD_COUNT: Range = { min: 500, max: 900 };
 const SENTENCE_BOUNDARY = /\.\s+\p{Lu}/u;
@@ -41,21 +42,22 @@ function checkWordCount(
   );
 }
 
-function checkItemLengths(item: Located<ItemSource>): Problem[] {
+function checkItemLengths(item: Located<ItemSource>, wordCountRange: Range): Problem[] {
   const { text, pair = [] } = item.value;
   return [
-    ...checkWordCount(text, ITEM_WORD_COUNT, item, ['text']),
+    ...checkWordCount(text, wordCountRange, item, ['text']),
     ...pair.flatMap((statement, index) =>
-      checkWordCount(statement.text, ITEM_WORD_COUNT, item, ['pair', index]),
+      checkWordCount(statement.text, wordCountRange, item, ['pair', index]),
     ),
   ];
 }
 
 function checkTestLengths(test: Located<TestSource>): Problem[] {
+  const wordCountRange = test.value.officialWording ? OFFICIAL_ITEM_WORD_COUNT : ITEM_WORD_COUNT;
   return [
     ...checkLength(test.value.purpose, MAX_PURPOSE_LENGTH, test, ['purpose']),
     ...checkLength(test.value.evidence.model, MAX_MODEL_LENGTH, test, ['evidence', 'model']),
-    ...locateItems(test).flatMap(checkItemLengths),
+    ...locateItems(test).flatMap((item) => checkItemLengths(item, wordCountRange)),
   ];
 }
 

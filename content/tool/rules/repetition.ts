@@ -69,7 +69,7 @@ function checkSharedRuns(shorts: Located<ShortSource>[]): Problem[] {
 }
 
 export function checkRepetition(build: ContentBuild): Problem[] {
-  const items = build.tests.flatMap(locateItems);
+  const items = build.tests.filter(({ value }) => !value.officialWording).flatMap(locateItems);
   const shorts = locateAllBands(build).flatMap(locateShorts);
   return [
     ...checkDuplicateItems(items),

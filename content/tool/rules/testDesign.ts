@@ -42,7 +42,8 @@ function checkScaleSizes(test: Located<TestSource>): Problem[] {
 }
 
 function checkInterleaving(test: Located<TestSource>): Problem[] {
-  const { items } = test.value;
+  const { items, officialWording } = test.value;
+  if (officialWording) return [];
   return locateItems(test).flatMap((item, index) => {
     const { scale } = item.value;
     const isThirdInRow = items[index - 1]?.scale === scale && items[index - 2]?.scale === scale;
