@@ -1,4 +1,6 @@
-import type { Reminder } from '@/core/reminders';
+import { getCalendars } from 'expo-localization';
+
+import type { Reminder, ReminderTrigger } from '@/core/reminders';
 import { i18n } from '@/lib/i18n';
 import type {
   PendingNotification,
@@ -6,12 +8,20 @@ import type {
   ReminderScheduler,
 } from '@/lib/reminders/reminderTypes';
 
+/**
+ * Android sets each alarm as an instant, so a new time zone must give a new id, which reschedules it.
+ * The zone comes from the system, because Hermes caches Date's UTC offset while the app runs.
+ */
+function getNotificationId({ weekday, time }: ReminderTrigger): string {
+  return ['reminder', weekday ?? 'daily', time, getCalendars()[0].timeZone].join('-');
+}
+
 export function createNotification(
   { goals, ...trigger }: Reminder,
   areTitlesShown: boolean,
 ): ReminderNotification {
   return {
-    id: `reminder-${trigger.weekday ?? 'daily'}-${trigger.time}`,
+    id: getNotificationId(trigger),
     title: i18n.t('plan:reminders.title'),
     body: areTitlesShown
       ? goals.map(({ title }) => title).join('\n')

@@ -4,7 +4,7 @@ import type { ReminderTrigger } from '@/core/reminders';
 export type ReminderPermission = 'granted' | 'undetermined' | 'denied' | 'unsupported';
 
 export interface PendingNotification {
-  /** Derived from the trigger, so equal ids mean equal triggers. */
+  /** Derived from the trigger and the time zone, so equal ids fire at the same moments. */
   id: string;
   title: string;
   body: string;
