@@ -1,6 +1,8 @@
-import { randomBytes } from 'node:crypto';
-
 import sharp from 'sharp';
+
+import { drawScene } from '@/core/scene/drawScene';
+import type { Scene } from '@/core/scene/scene';
+import { formatDrawingSvg } from '@/dev/painter/svgMarkup';
 
 /** An image model whose jobs a test can suspend or fail. */
 export class FakePainter {
@@ -15,11 +17,10 @@ export class FakePainter {
     return resumeJobs;
   }
 
-  async paintScene() {
+  async paintScene(scene: Scene) {
     await this.resumed;
     if (this.isFailing) throw new Error('injected painter failure');
-    const raw = { width: 400, height: 300, channels: 1 } as const;
-    return sharp(randomBytes(raw.width * raw.height), { raw })
+    return sharp(Buffer.from(formatDrawingSvg(drawScene(scene), 1)))
       .png()
       .toBuffer();
   }
