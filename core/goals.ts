@@ -5,7 +5,6 @@ export const GOAL_STATUSES = ['active', 'paused', 'done', 'archived'] as const;
 export const MAX_GOAL_TITLE_LENGTH = 80;
 
 export type GoalCategory = (typeof GOAL_CATEGORIES)[number];
-export type GoalStatus = (typeof GOAL_STATUSES)[number];
 
 export const DEFAULT_GOAL_FIELDS: GoalFields = {
   title: '',

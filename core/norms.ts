@@ -3,7 +3,6 @@ import type { Norms } from '@/core/schemas/content';
 import type { Score } from '@/core/schemas/records';
 import { getSum } from '@/core/statistics';
 
-export const CONFIDENCE_PERCENT = 90;
 const Z_90 = 1.645;
 const Z_95 = 1.96;
 
