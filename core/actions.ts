@@ -2,7 +2,7 @@ import { getProminence, joinScores, type ScoredScale } from '@/core/ranking';
 import type { GoalTemplate, Short, Test, TestPack } from '@/core/schemas/content';
 import type { Goal } from '@/core/schemas/records';
 import { selectShorts, type ResultOutcome } from '@/core/shorts';
-import type { SupportFlag } from '@/core/support';
+import { isCategoryFlagged, type SupportFlag } from '@/core/support';
 
 const SUGGESTED_ACTION_COUNT = 4;
 
@@ -30,7 +30,7 @@ export function toAction({ id, goal }: Short): Action | undefined {
 }
 
 function getReason({ category, band }: ScoredScale, { supportFlags }: ResultOutcome): ActionReason {
-  if (supportFlags.some(({ categoryId }) => categoryId === category.id)) return 'safety';
+  if (isCategoryFlagged(supportFlags, category.id)) return 'safety';
   if (category.direction === 'neutral') return 'trait';
   const bestBand = category.bands.at(category.direction === 'higher-better' ? -1 : 0);
   return band === bestBand ? 'strength' : 'growth';

@@ -4,7 +4,7 @@ import { createPaintingRequest } from '@/core/paintings';
 import { getLatestResults, sortNewestFirst } from '@/core/results';
 import type { AiRequest } from '@/core/schemas/ai';
 import type { AiNote, Result } from '@/core/schemas/records';
-import type { SupportFlag } from '@/core/support';
+import { isCategoryFlagged, type SupportFlag } from '@/core/support';
 
 export interface NoteInput {
   /** All that is sent to generate the note. */
@@ -14,7 +14,7 @@ export interface NoteInput {
 
 function listFlaggedLabels({ scores, supportFlags }: Result): string[] {
   return scores
-    .filter((score) => supportFlags.some(({ categoryId }) => categoryId === score.categoryId))
+    .filter(({ categoryId }) => isCategoryFlagged(supportFlags, categoryId))
     .map(({ band }) => band);
 }
 

@@ -11,6 +11,7 @@ import {
 import type { Test, TestPack } from '@/core/schemas/content';
 import type { Result, Score } from '@/core/schemas/records';
 import type { ResultOutcome } from '@/core/shorts';
+import { isCategoryFlagged } from '@/core/support';
 
 export interface ResultSummary {
   /** The scale on which an answer reported fear or harm, or else the total of a test that leads with one. */
@@ -56,8 +57,7 @@ export function getResultSummary(pack: TestPack, { scores, supportFlags }: Resul
   const safetyScale = scales.find(({ category }) => category.id === safetyFlag?.categoryId);
   if (safetyScale) return { mainScale: safetyScale, standouts: [] };
 
-  const isFlagged = ({ category }: ScoredScale): boolean =>
-    supportFlags.some(({ categoryId }) => categoryId === category.id);
+  const isFlagged = ({ category }: ScoredScale): boolean => isCategoryFlagged(supportFlags, category.id);
   const leadingScales = getLeadingScales(pack, scores);
   const total = leadingScales.find(({ category }) => isTotal(category));
   const standouts = [

@@ -1,12 +1,12 @@
-import { getHeadline } from '@/core/headline';
+import { getHeadline, getSafetyTopic } from '@/core/headline';
 import { getResultId } from '@/core/ids';
 import { getMedianIntervalMs } from '@/core/pace';
 import { rankScales } from '@/core/ranking';
 import { getBandCue, getTypeCues, MAX_SCENE_CUE_COUNT } from '@/core/sceneCues';
 import type { TestPack } from '@/core/schemas/content';
-import type { Answer, AttemptWithAnswers, Result } from '@/core/schemas/records';
-import { scoreAnswers } from '@/core/scoring';
-import type { SupportFlag } from '@/core/support';
+import type { Answer, AttemptWithAnswers, Result, SceneCue } from '@/core/schemas/records';
+import { scoreAnswers, type Scoring } from '@/core/scoring';
+import { isCategoryFlagged, type SupportFlag } from '@/core/support';
 import { findPortrait } from '@/core/typeAxes';
 
 /** On a short symptom screener, one answer throughout is a common and truthful response. */
@@ -29,6 +29,18 @@ function sortByItemOrder(pack: TestPack, answers: Answer[]): Answer[] {
   });
 }
 
+/** Flagged scales come first. After an answer of fear or harm, no other scale joins them. */
+function selectBandCues(pack: TestPack, { scores, supportFlags }: Scoring): SceneCue[] {
+  const scales = rankScales(pack, scores);
+  const flaggedScales = scales.filter(({ category }) => isCategoryFlagged(supportFlags, category.id));
+  const otherScales = getSafetyTopic(supportFlags)
+    ? []
+    : scales.filter((scale) => !flaggedScales.includes(scale));
+  return [...flaggedScales, ...otherScales]
+    .slice(0, MAX_SCENE_CUE_COUNT)
+    .map(({ category, band }) => getBandCue(category, band));
+}
+
 /** Deterministic: the device and the server build the same Result from a completed attempt. */
 export function buildResult(pack: TestPack, { attempt, answers }: AttemptWithAnswers): Result {
   if (!attempt.completedAt) throw new Error(`attempt ${attempt.id} has no completedAt`);
@@ -38,7 +50,6 @@ export function buildResult(pack: TestPack, { attempt, answers }: AttemptWithAns
     orderedAnswers.map(({ value }) => value),
   );
   const portrait = findPortrait(pack, scoring.typeCode);
-  const topScales = rankScales(pack, scoring.scores).slice(0, MAX_SCENE_CUE_COUNT);
 
   return {
     id: getResultId(attempt.id),
@@ -50,9 +61,7 @@ export function buildResult(pack: TestPack, { attempt, answers }: AttemptWithAns
     headline: portrait?.name ?? getHeadline(pack, scoring),
     ...scoring,
     responsePattern: detectResponsePattern(orderedAnswers),
-    sceneCues: portrait
-      ? getTypeCues(portrait)
-      : topScales.map(({ category, band }) => getBandCue(category, band)),
+    sceneCues: portrait ? getTypeCues(portrait) : selectBandCues(pack, scoring),
     createdAt: attempt.completedAt,
     stamp: 0,
   };

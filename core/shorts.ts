@@ -2,7 +2,7 @@ import { rankScales, type ScoredScale } from '@/core/ranking';
 import type { Short, TestPack } from '@/core/schemas/content';
 import type { Result } from '@/core/schemas/records';
 import type { StampedMap } from '@/core/stamps';
-import type { SupportFlag } from '@/core/support';
+import { isCategoryFlagged, type SupportFlag } from '@/core/support';
 
 /** The completed Shorts of one result, keyed by Short id. `id` is the result's id. */
 export interface ResultShortProgress {
@@ -28,16 +28,15 @@ export function selectShorts(
   { scores, supportFlags }: ResultOutcome,
   currentFlags: SupportFlag[],
 ): Short[] {
-  const flaggedCategoryIds = new Set(supportFlags.map(({ categoryId }) => categoryId));
   const fearsPartner = [...supportFlags, ...currentFlags].some(({ topic }) => topic === 'partner-fear');
   const shorts = rankScales(pack, scores)
     .flatMap((scale) => getBandShorts(pack, scale))
     .filter((short) => !(fearsPartner && short.confronts));
 
-  const flaggedShorts = shorts.filter(({ categoryId }) => flaggedCategoryIds.has(categoryId));
+  const flaggedShorts = shorts.filter(({ categoryId }) => isCategoryFlagged(supportFlags, categoryId));
   return [
     ...flaggedShorts.filter(({ kind }) => kind === 'action'),
     ...flaggedShorts.filter(({ kind }) => kind === 'insight'),
-    ...shorts.filter(({ categoryId }) => !flaggedCategoryIds.has(categoryId)),
+    ...shorts.filter(({ categoryId }) => !isCategoryFlagged(supportFlags, categoryId)),
   ];
 }

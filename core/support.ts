@@ -32,3 +32,7 @@ export function getBandFlags(pack: TestPack, scores: Score[]): SupportFlag[] {
 export function getSupportTopics(flags: SupportFlag[]): SupportTopic[] {
   return SUPPORT_TOPICS.filter((topic) => flags.some((flag) => flag.topic === topic));
 }
+
+export function isCategoryFlagged(flags: SupportFlag[], categoryId: string): boolean {
+  return flags.some((flag) => flag.categoryId === categoryId);
+}

@@ -9,7 +9,7 @@ import { Notice } from '@/components/kit/Notice';
 import { Sheet } from '@/components/kit/Sheet';
 import { Tag } from '@/components/kit/Tag';
 import { MotifVignette } from '@/components/painting/MotifVignette';
-import { describeLandscape } from '@/components/painting/sceneText';
+import { describeLandscape, describeTrait } from '@/components/painting/sceneText';
 import { getResultScene } from '@/core/paintings';
 import type { Result } from '@/core/schemas/records';
 
@@ -34,7 +34,7 @@ export function SceneSheet({ result, isAiPainting, onClose }: SceneSheetProps): 
             leading={<MotifVignette motif={motif} scene={scene} />}
           >
             <View className="mt-1 flex-row">
-              <Tag label={trait} accent={result.areaId} />
+              <Tag label={describeTrait(result, trait)} accent={result.areaId} />
             </View>
           </DetailRow>
         ))}

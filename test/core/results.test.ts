@@ -4,6 +4,7 @@ import type { Norms, TestPack } from '@/core/schemas/content';
 import type { Score } from '@/core/schemas/records';
 import { toDateTime } from '@/core/stamps';
 import { createPack } from '@/test/core/createPack';
+import { getAnswerForPoints } from '@/test/core/scoreScales';
 import { getPack } from '@/test/support/packs';
 
 function completePack(pack: TestPack, getValue: (index: number) => number, intervalMs = 5000) {
@@ -45,6 +46,27 @@ describe('the headline', () => {
     expect(completePack(createTwoScalePack('standout'), (index) => [4, 1][index]).headline).toBe(
       't.b band 0',
     );
+  });
+});
+
+describe('the scene cues', () => {
+  test('hold only the safety scale after one fear answer among warm ones', () => {
+    const pack = getPack('relationship-check-up');
+    const fearIndex = pack.items.findIndex(({ support }) => support);
+    const { sceneCues } = completePack(pack, (index) =>
+      getAnswerForPoints(pack.items[index], index === fearIndex ? 4 : 5),
+    );
+    expect(sceneCues).toMatchObject([{ label: 'Not always feeling safe', isDifficult: true }]);
+  });
+
+  test('put a scale flagged for distress before a more prominent one', () => {
+    const pack = createPack({
+      categories: [{ id: 't.a' }, { id: 't.b' }],
+      items: [{}, { categoryId: 't.b' }],
+    });
+    pack.categories[1].bands[0].support = 'distress';
+    const { sceneCues } = completePack(pack, (index) => [5, 3][index]);
+    expect(sceneCues.map(({ label }) => label)).toEqual(['t.b band 0', 't.a band 0']);
   });
 });
 

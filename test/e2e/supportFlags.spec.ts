@@ -57,3 +57,29 @@ test.describe('after fear is reported in Relationship check-up', () => {
     await expectActionOmitted();
   });
 });
+
+test('a self-harm answer with a low total is never summarised by its reassuring band', async ({
+  page,
+  server,
+}) => {
+  const account = await createAccount(server, 'premium');
+  await seedResult(account, 'depression', { getValue: ({ support }) => (support ? 1 : 0) });
+  const reassuringLabel = 'Few signs of depression';
+
+  await openSignedIn(page, account);
+  await expect(getButton(page, /Latest result/)).toContainText('Depression indicators');
+  await expect(getText(page, reassuringLabel)).toBeHidden();
+
+  await getButton(page, 'Your gallery').click();
+  const resultTile = getButton(page, /^Mental Wellbeing Depression indicators/);
+  await expect(resultTile).not.toContainText(reassuringLabel);
+
+  await resultTile.click();
+  await expect(page.getByRole('heading', { name: 'Your safety comes first' })).toBeVisible();
+  await expect(getButton(page, /^View full screen/)).not.toHaveAccessibleName(new RegExp(reassuringLabel));
+
+  await getButton(page, /Why this scene\?$/).click();
+  await expect(page.getByRole('dialog')).toContainText('What you said about safety');
+  await expect(page.getByRole('dialog')).not.toContainText(reassuringLabel);
+  await auditScreen(page, 'painting-why-safety');
+});

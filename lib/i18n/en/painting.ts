@@ -9,6 +9,7 @@ export const painting = {
     aiTitle: 'AI painting · Why this scene?',
     introduction: 'Everything by this lake was chosen for something in your result.',
     motif: '{{name}}. {{meaning}}. From your result: {{trait}}.',
+    safetyTrait: 'What you said about safety',
     landscape: 'The landscape',
     area: 'Its colours are those of {{area}}.',
     sheltered: 'Part of this result may feel heavy, so the lake is a sheltered cove and the sun is rising.',
