@@ -1,5 +1,5 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 
 import { Screen } from '@/components/kit/Screen';
 import { LoadingIndicator } from '@/components/kit/StateMessage';
@@ -11,15 +11,27 @@ import { selectShorts } from '@/core/shorts';
 import { closeGoalScreen, getGuestAddPath } from '@/store/planNavigation';
 import { useCurrentFlags, useResult } from '@/store/results';
 import { useTier } from '@/store/useSessionStore';
+import { syncWithTimeout } from '@/store/useSyncStore';
 
-function PendingAddition({ action, resultId }: { action: Action; resultId: string }): ReactElement {
-  const addAndClose = useEffectEvent(() => addToPlan(action, resultId).then(closeGoalScreen));
-  useEffect(() => void addAndClose(), []);
+function LoadingScreen(): ReactElement {
   return (
     <Screen>
       <LoadingIndicator />
     </Screen>
   );
+}
+
+/** The account may already hold the action's goal, which a write before the first pull would overwrite. */
+function SyncGate({ children }: { children: ReactElement }): ReactElement {
+  const [hasSyncEnded, setHasSyncEnded] = useState(false);
+  useEffect(() => void syncWithTimeout().then(() => setHasSyncEnded(true)), []);
+  return hasSyncEnded ? children : <LoadingScreen />;
+}
+
+function PendingAddition({ action, resultId }: { action: Action; resultId: string }): ReactElement {
+  const addAndClose = useEffectEvent(() => addToPlan(action, resultId).then(closeGoalScreen));
+  useEffect(() => void addAndClose(), []);
+  return <LoadingScreen />;
 }
 
 /** Adds the action that a guest chose before signing in, then returns to the screen where they chose it. */
@@ -32,13 +44,15 @@ export default function AddActionScreen(): ReactElement {
   if (tier === 'guest') return <Redirect href={getGuestAddPath(resultId, shortId)} />;
 
   return (
-    <PackGate testId={result.testId}>
-      {(pack) => {
-        const action = selectShorts(pack, result, currentFlags)
-          .map(toAction)
-          .find((candidate) => candidate?.shortId === shortId);
-        return action ? <PendingAddition action={action} resultId={resultId} /> : <NotFoundScreen />;
-      }}
-    </PackGate>
+    <SyncGate>
+      <PackGate testId={result.testId}>
+        {(pack) => {
+          const action = selectShorts(pack, result, currentFlags)
+            .map(toAction)
+            .find((candidate) => candidate?.shortId === shortId);
+          return action ? <PendingAddition action={action} resultId={resultId} /> : <NotFoundScreen />;
+        }}
+      </PackGate>
+    </SyncGate>
   );
 }

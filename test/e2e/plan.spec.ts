@@ -1,15 +1,18 @@
 import type { Page } from '@playwright/test';
 
-import { getField, submitSignUp } from '@/test/e2e/support/accountActions';
+import { getActionGoalId, toAction } from '@/core/actions';
+import { getField, submitSignIn, submitSignUp } from '@/test/e2e/support/accountActions';
 import { answerItems, getButton, getText, openSignedIn, openTab } from '@/test/e2e/support/appActions';
 import { auditScreen } from '@/test/e2e/support/auditScreen';
 import { expect, test } from '@/test/e2e/support/fixtures';
 import { fetchGoals, getCheckInButton, getGoalCard, openPlan } from '@/test/e2e/support/planActions';
 import { createAccount, seedResult } from '@/test/support/accounts';
-import { seedGoal } from '@/test/support/goals';
+import { buildGoal, seedGoal } from '@/test/support/goals';
 import { getPack } from '@/test/support/packs';
 
 declare const shownNotifications: EventTarget[];
+
+const INTROVERT_ACTION_TITLE = 'Half an hour alone after a busy day';
 
 test.use({ timezoneId: 'America/New_York' });
 
@@ -34,6 +37,15 @@ async function saveGoalWithReminder(page: Page, title: string) {
   await page.getByRole('checkbox', { name: 'Thursday' }).click();
   await getField(page, 'Reminder time').fill('20:00');
   await getButton(page, 'Save').click();
+}
+
+async function openActionSheetAsGuest(page: Page) {
+  await page.goto('/test/type/run');
+  await answerItems(
+    page,
+    getPack('type').items.map(({ pole }) => (pole === 'I' ? 5 : 1)),
+  );
+  await getButton(page, 'Add actions to plan').click();
 }
 
 test('acceptance 8: two check-ins against a target of three show 67%', async ({ page, server }) => {
@@ -130,19 +142,39 @@ test('an empty Plan suggests actions from the latest result', async ({ page, ser
 });
 
 test('a guest who adds an action has it in their plan after signing up', async ({ page }) => {
-  await page.goto('/test/type/run');
-  await answerItems(
-    page,
-    getPack('type').items.map(({ pole }) => (pole === 'I' ? 5 : 1)),
-  );
-  await getButton(page, 'Add actions to plan').click();
+  await openActionSheetAsGuest(page);
   await auditScreen(page, 'plan-action-sheet');
-  await getButton(page, 'Add to plan: Half an hour alone after a busy day').click();
+  await getButton(page, `Add to plan: ${INTROVERT_ACTION_TITLE}`).click();
   await submitSignUp(page, { email: 'guest@tarn.test', password: 'correct-password' });
   await getButton(page, 'Add actions to plan').press('Enter');
   await expect(page.getByRole('img', { name: 'In your plan' })).toHaveCount(1);
   await getButton(page, 'See your plan').click();
-  await expect(getGoalCard(page, 'Half an hour alone after a busy day')).toContainText('Active');
+  await expect(getGoalCard(page, INTROVERT_ACTION_TITLE)).toContainText('Active');
+});
+
+test('a guest who adds an action and signs in keeps the account’s edited goal for it', async ({
+  page,
+  server,
+}) => {
+  const account = await createAccount(server);
+  const action = toAction(
+    getPack('type').shorts.find(({ goal }) => goal?.title === INTROVERT_ACTION_TITLE)!,
+  )!;
+  const editedGoal = buildGoal({
+    id: getActionGoalId(action),
+    sourceShortId: action.shortId,
+    title: 'Quiet time',
+  });
+  await seedGoal(account, editedGoal);
+  server.setFailure({ kind: 'delay', path: '/sync', delayMs: 1000 });
+  await openActionSheetAsGuest(page);
+  await getButton(page, `Add to plan: ${INTROVERT_ACTION_TITLE}`).press('Enter');
+  await getButton(page, 'Sign in instead').click();
+  await submitSignIn(page, account);
+  await getButton(page, 'Add actions to plan').press('Enter');
+  await getButton(page, 'See your plan').click();
+  await expect(getGoalCard(page, editedGoal.title)).toBeVisible();
+  expect(await fetchGoals(account)).toMatchObject([editedGoal]);
 });
 
 test('after four weeks on a goal, Home leads to a retake and its comparison', async ({ page, server }) => {
