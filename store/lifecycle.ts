@@ -9,7 +9,7 @@ import { getServices } from '@/lib/services';
 import { readJson } from '@/lib/storage/deviceStorage';
 import { observeExternalChanges } from '@/lib/storage/externalChanges';
 import { ensureFormatVersion } from '@/lib/storage/formatVersion';
-import { USER_KEY } from '@/lib/storage/storageKeys';
+import { PREFERENCES_KEY, USER_KEY } from '@/lib/storage/storageKeys';
 import { reportUnexpectedError } from '@/store/api';
 import { abandonStaleAttempts, restoreMissingResults } from '@/store/attempts';
 import { refreshExpiringEntitlement } from '@/store/billing';
@@ -85,6 +85,7 @@ function handleConnectivityChange(networkState: NetworkState): void {
 }
 
 async function handleExternalChange(key: string): Promise<void> {
+  if (key === PREFERENCES_KEY) return loadPreferences();
   if (key !== USER_KEY) return getRepository().reloadKey(key);
   const storedUser = await readJson<User>(AsyncStorage, USER_KEY);
   if (storedUser?.id !== useSessionStore.getState().user?.id) await restoreSession();

@@ -15,6 +15,7 @@ import { GUEST_OWNER_ID, USER_KEY } from '@/lib/storage/storageKeys';
 import { readToken, removeToken, writeToken } from '@/lib/storage/tokenStorage';
 import { getApi } from '@/store/api';
 import { cancelConfirmation } from '@/store/useDialogStore';
+import { resetOwnerPreferences } from '@/store/usePreferenceStore';
 import { getRepository, mirrorEntries, setRepository, useRecordStore } from '@/store/useRecordStore';
 import { useSessionStore, type SessionState } from '@/store/useSessionStore';
 import { dismissSnackbar, showSnackbar } from '@/store/useSnackbarStore';
@@ -82,7 +83,12 @@ export async function endSession(unsentRecords: 'keep' | 'discard'): Promise<voi
   await (unsentRecords === 'keep' ? repository.removeSynced() : repository.removeAll());
   await activateSession({});
   // After the switch, because until then a late profile reply can store the user again.
-  await Promise.all([AsyncStorage.removeItem(USER_KEY), removeToken(), clearAccountCaches()]);
+  await Promise.all([
+    AsyncStorage.removeItem(USER_KEY),
+    removeToken(),
+    clearAccountCaches(),
+    resetOwnerPreferences(),
+  ]);
 }
 
 export async function updateUser(changes: Partial<User>): Promise<void> {

@@ -7,7 +7,7 @@ import { readJson, writeDurably } from '@/lib/storage/deviceStorage';
 import { PREFERENCES_KEY } from '@/lib/storage/storageKeys';
 import { reportSaveFailure } from '@/store/useSnackbarStore';
 
-/** Choices that belong to the device rather than the account. */
+/** Choices that are stored on the device and never synced. */
 export interface Preferences {
   appearance: ColorScheme | 'system';
   textSize: TextSize;
@@ -21,21 +21,29 @@ export interface Preferences {
   supportCountryCode?: string;
 }
 
+/** The defaults of the choices that must not pass from one account to the next. */
+const OWNER_DEFAULTS = { areReminderTitlesShown: false, retakeSnoozedUntil: undefined };
+
 export const usePreferenceStore = create<Preferences>(() => ({
   appearance: 'system',
   textSize: 'standard',
   isMotionReduced: false,
   areHapticsEnabled: true,
   areCrashReportsEnabled: true,
-  areReminderTitlesShown: false,
+  ...OWNER_DEFAULTS,
 }));
 
 export async function loadPreferences(): Promise<void> {
-  usePreferenceStore.setState((await readJson<Preferences>(AsyncStorage, PREFERENCES_KEY)) ?? {});
+  const storedPreferences = await readJson<Preferences>(AsyncStorage, PREFERENCES_KEY);
+  usePreferenceStore.setState({ ...usePreferenceStore.getInitialState(), ...storedPreferences }, true);
 }
 
 export async function updatePreferences(changes: Partial<Preferences>): Promise<void> {
   usePreferenceStore.setState(changes);
   const value = JSON.stringify(usePreferenceStore.getState());
   await writeDurably(AsyncStorage, [[PREFERENCES_KEY, value]]).catch(reportSaveFailure);
+}
+
+export function resetOwnerPreferences(): Promise<void> {
+  return updatePreferences(OWNER_DEFAULTS);
 }

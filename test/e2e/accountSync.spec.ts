@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { plan } from '@/lib/i18n/en/plan';
 import { revokeSessions } from '@/server/accounts/sessions';
 import {
   getField,
@@ -197,4 +198,19 @@ test('sign-out in one tab closes an edited form in another', async ({ page, serv
   await expect(getText(page, /^See yourself clearly/)).toBeVisible();
   await expect(getText(secondTab, /^See yourself clearly/)).toBeVisible();
   await expect(secondTab.locator('[role=main]')).toHaveCount(1);
+});
+
+test('sign-out in one tab turns off goal titles in reminders in another', async ({ page, server }) => {
+  await openSignedIn(page, await createAccount(server));
+  const secondTab = await page.context().newPage();
+  const titlesSwitch = secondTab.getByRole('switch', { name: plan.settings.showTitles });
+  await secondTab.goto('/settings');
+  await titlesSwitch.click();
+  await expect(titlesSwitch).toBeChecked();
+  await requestSignOut(page);
+  await pressDialogButton(page, 'Sign out');
+
+  await signInFromWelcome(secondTab, await createAccount(server));
+  await getButton(secondTab, 'Settings').click();
+  await expect(titlesSwitch).not.toBeChecked();
 });

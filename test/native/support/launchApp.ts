@@ -9,7 +9,7 @@ import { provideServices } from '@/lib/services';
 import { dismissSnackbar } from '@/store/useSnackbarStore';
 
 // Import this module before any app code, so that these mocks apply to it.
-jest.mock('axios', () => ({ create: () => ({ request: () => Promise.reject(new Error('Network Error')) }) }));
+jest.mock('axios', () => ({ create: () => ({ request: mockHttpRequest }) }));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-localization', () => ({
   getCalendars: () => [{ uses24hourClock: true }],
@@ -23,11 +23,17 @@ jest.mock(
   'expo-notifications',
   () => jest.requireActual('@/test/native/mockNotifications').mockNotifications,
 );
-jest.mock('expo-secure-store', () => ({ getItemAsync: jest.fn(async () => 'session-token') }));
+jest.mock('expo-secure-store', () => ({
+  getItemAsync: jest.fn(async () => 'session-token'),
+  deleteItemAsync: jest.fn(),
+}));
 jest.mock('@react-native-community/datetimepicker', () => () => null);
 jest.mock('@react-native-google-signin/google-signin', () => ({
   GoogleSigninButton: Object.assign(() => null, { Size: { Wide: 1 } }),
 }));
+
+/** Fails as if offline, unless a test gives it a response. */
+export const mockHttpRequest = jest.fn();
 
 /** Wednesday 8 January 2025, 10:00 local time. */
 export const NOW_MS = new Date(2025, 0, 8, 10).getTime();
@@ -49,6 +55,7 @@ beforeEach(async () => {
   jest.useFakeTimers({ now: NOW_MS });
   jest.spyOn(console, 'error').mockClear();
   jest.spyOn(console, 'warn').mockClear();
+  mockHttpRequest.mockRejectedValue(new Error('Network Error'));
   await AsyncStorage.clear();
 });
 
