@@ -1,4 +1,10 @@
-import { skipToken, useQuery, type FetchQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+import {
+  skipToken,
+  useQueries,
+  useQuery,
+  type FetchQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { canDownloadPack } from '@/core/access';
 import type { Catalogue, TestPack, TestSummary } from '@/core/schemas/content';
@@ -48,6 +54,10 @@ function getPackQuery(testId: string): FetchQueryOptions<TestPack> {
 /** The pack from the device, or else from the server. */
 export function useTestPack(testId: string): UseQueryResult<TestPack> {
   return useQuery(getPackQuery(testId));
+}
+
+export function useTestPacks(testIds: string[]): UseQueryResult<TestPack>[] {
+  return useQueries({ queries: testIds.map(getPackQuery) });
 }
 
 export function fetchTestPack(testId: string): Promise<TestPack> {

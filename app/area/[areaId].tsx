@@ -1,19 +1,19 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AreaHeader } from '@/components/area/AreaHeader';
 import { AreaResults } from '@/components/area/AreaResults';
+import { AreaShorts } from '@/components/area/AreaShorts';
 import { EmptyAreaCard } from '@/components/area/EmptyAreaCard';
 import { NextAreaTest } from '@/components/area/NextAreaTest';
-import { ShortGroup } from '@/components/area/ShortGroup';
 import { GuideEntry } from '@/components/guide/GuideEntry';
 import { Screen, ScreenBody } from '@/components/kit/Screen';
 import { SectionTitle } from '@/components/kit/SectionTitle';
 import { TopBar } from '@/components/kit/TopBar';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { SupportCard } from '@/components/support/SupportCard';
-import { getAreaProgress, getCompletedTestIds } from '@/core/library';
+import { getAreaProgress } from '@/core/library';
 import { getCurrentFlags } from '@/core/results';
 import { useTests } from '@/store/content';
 import { useResults } from '@/store/results';
@@ -24,8 +24,11 @@ export default function AreaReviewScreen(): ReactElement {
   const tests = useTests().filter((test) => test.areaId === areaId);
   const results = useResults().filter((result) => result.areaId === areaId);
   const progress = getAreaProgress(tests, results).find((area) => area.areaId === areaId);
+  // The Shorts read a pack for each test, so they follow the first frame in a background render.
+  const areShortsMounted = useDeferredValue(true, false);
   if (!progress) return <NotFoundScreen />;
 
+  const nextTest = <NextAreaTest tests={tests} results={results} />;
   return (
     <Screen>
       <TopBar />
@@ -33,7 +36,10 @@ export default function AreaReviewScreen(): ReactElement {
         <AreaHeader {...progress} />
         <SupportCard flags={getCurrentFlags(results)} />
         {results.length === 0 ? (
-          <EmptyAreaCard areaId={progress.areaId} />
+          <>
+            <EmptyAreaCard areaId={progress.areaId} />
+            {nextTest}
+          </>
         ) : (
           <>
             <SectionTitle
@@ -43,12 +49,9 @@ export default function AreaReviewScreen(): ReactElement {
             <AreaResults results={results} />
             <GuideEntry areaId={progress.areaId} />
             <SectionTitle title={t('shorts.title')} />
-            {[...getCompletedTestIds(results)].map((testId) => (
-              <ShortGroup key={testId} results={results.filter((result) => result.testId === testId)} />
-            ))}
+            {areShortsMounted && <AreaShorts results={results} footer={nextTest} />}
           </>
         )}
-        <NextAreaTest tests={tests} results={results} />
       </ScreenBody>
     </Screen>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
@@ -56,9 +56,11 @@ export function Carousel({
   const cardWidth = Math.min(useWindowDimensions().width, MAX_COLUMN_WIDTH) - 2 * CARD_MARGIN;
   const stride = (cardWidth * (1 + ADJACENT_SCALE)) / 2 + CARD_MARGIN - PEEK_WIDTH;
   const { position, gesture } = useCarouselPosition({ currentIndex, cardCount, stride, onIndexChange });
-  const mountedIndexes = [currentIndex - 1, currentIndex, currentIndex + 1].filter(
-    (index) => index >= 0 && index < cardCount,
-  );
+  // The neighbours follow the first frame in a background render.
+  const areNeighboursMounted = useDeferredValue(true, false);
+  const mountedIndexes = areNeighboursMounted
+    ? [currentIndex - 1, currentIndex, currentIndex + 1].filter((index) => index >= 0 && index < cardCount)
+    : [currentIndex];
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">

@@ -6,6 +6,7 @@ import { ResultGate } from '@/components/result/ResultGate';
 import { ResultList } from '@/components/result/ResultList';
 import { ResultSummary } from '@/components/result/ResultSummary';
 import { useResultPack } from '@/components/result/useResultPack';
+import { CarouselWarmUp } from '@/components/shorts/CarouselWarmUp';
 import type { Result } from '@/core/schemas/records';
 
 function ResultPage({ result }: { result: Result }): ReactElement {
@@ -20,6 +21,7 @@ function ResultPage({ result }: { result: Result }): ReactElement {
         summary={<ResultSummary result={result} {...resultPack} />}
       />
       <ResultActions result={result} pack={pack} />
+      <CarouselWarmUp />
     </Screen>
   );
 }
