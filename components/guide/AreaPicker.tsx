@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { FilterPill } from '@/components/kit/FilterPill';
+import { DropdownField } from '@/components/kit/DropdownField';
+import { IconDisc } from '@/components/kit/Icon';
+import { AREA_ICONS } from '@/constants/icons';
 import { AREA_IDS, type AreaId } from '@/core/areas';
 
 interface AreaPickerProps {
@@ -10,20 +11,12 @@ interface AreaPickerProps {
   onChange: (areaId: AreaId) => void;
 }
 
-/** Wraps rather than scrolls, so that an area selected by a link is in view. */
 export function AreaPicker({ areaId, onChange }: AreaPickerProps): ReactElement {
   const { t } = useTranslation(['guide', 'common']);
-  return (
-    <View role="radiogroup" aria-label={t('areaLabel')} className="flex-row flex-wrap justify-center gap-2">
-      {AREA_IDS.map((id) => (
-        <FilterPill
-          key={id}
-          label={t(`common:shortAreas.${id}`)}
-          accent={id}
-          isSelected={id === areaId}
-          onPress={() => onChange(id)}
-        />
-      ))}
-    </View>
-  );
+  const options = AREA_IDS.map((id) => ({
+    value: id,
+    title: t(`common:areas.${id}`),
+    leading: <IconDisc name={AREA_ICONS[id]} accent={id} size={32} />,
+  }));
+  return <DropdownField label={t('areaLabel')} options={options} value={areaId} onChange={onChange} />;
 }

@@ -1,7 +1,5 @@
-import type { Page } from '@playwright/test';
-
 import { getField, pressDialogButton } from '@/test/e2e/support/accountActions';
-import { getButton, getText } from '@/test/e2e/support/appActions';
+import { getButton, getText, selectOption } from '@/test/e2e/support/appActions';
 import { auditScreen } from '@/test/e2e/support/auditScreen';
 import { expect, test } from '@/test/e2e/support/fixtures';
 import { fetchGoals, getGoalCard, openPlan } from '@/test/e2e/support/planActions';
@@ -11,11 +9,6 @@ import { seedGoal } from '@/test/support/goals';
 test.use({ timezoneId: 'America/New_York' });
 
 let account: TestAccount;
-
-async function selectOption(page: Page, label: string, optionName: string) {
-  await page.getByLabel(`${label}: `).click();
-  await page.getByRole('radio', { name: optionName }).click();
-}
 
 test.beforeEach(async ({ page, server }) => {
   account = await createAccount(server);

@@ -1,7 +1,7 @@
 import type { Page, Route } from '@playwright/test';
 
 import { pressDialogButton, readStorageText } from '@/test/e2e/support/accountActions';
-import { getButton, getText, openSignedIn } from '@/test/e2e/support/appActions';
+import { getButton, getText, openSignedIn, selectOption } from '@/test/e2e/support/appActions';
 import { auditScreen } from '@/test/e2e/support/auditScreen';
 import { expect, test } from '@/test/e2e/support/fixtures';
 import { createAccount, seedResult } from '@/test/support/accounts';
@@ -14,7 +14,7 @@ async function openGuide(page: Page, server: TestServer, tier: 'free' | 'premium
   await seedResult(account, 'conflict-style', { daysAgo: 0.01 });
   await openSignedIn(page, account);
   await getButton(page, /^AI Guide/).click();
-  await expect(page.getByRole('radio', { name: 'Social' })).toBeChecked();
+  await expect(page.getByLabel('Area: Social Wellbeing')).toBeVisible();
 }
 
 /** By keyboard, because the footer's buttons replace each other and the app ignores a tap that lands on the new one. */
@@ -182,7 +182,7 @@ test('a flagged result shows the support card above the note', async ({ page, se
 
 test('an area with no result suggests its free test', async ({ page, server }) => {
   await openGuide(page, server);
-  await page.getByRole('radio', { name: 'Career' }).click();
+  await selectOption(page, 'Area', 'Career Wellbeing');
   await expect(getButton(page, 'Generate')).toHaveCount(0);
   await auditScreen(page, 'guide-no-results');
   await getButton(page, /^Burn-out/).click();

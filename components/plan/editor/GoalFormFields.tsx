@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { DropdownField } from '@/components/kit/DropdownField';
 import { IconDisc } from '@/components/kit/Icon';
 import { TextField } from '@/components/kit/TextField';
-import { DropdownField } from '@/components/plan/editor/DropdownField';
 import { ReminderFields } from '@/components/plan/editor/ReminderFields';
 import { SourceField } from '@/components/plan/editor/SourceField';
 import { TargetField } from '@/components/plan/editor/TargetField';

@@ -4,8 +4,8 @@ import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { DropdownField } from '@/components/kit/DropdownField';
 import { TextLink } from '@/components/kit/TextLink';
-import { DropdownField } from '@/components/plan/editor/DropdownField';
 import { NO_SOURCE } from '@/components/plan/editor/useGoalForm';
 import type { GoalFields } from '@/core/schemas/records';
 import { formatDate } from '@/lib/formatting';

@@ -14,7 +14,7 @@ import { uses24HourClock } from '@/lib/hourCycle';
 const REFERENCE_DATE = '2025-01-15';
 
 export function TimePicker({ label, time, onChange }: TimePickerProps): ReactElement {
-  const { t } = useTranslation('plan');
+  const { t } = useTranslation();
   const { scheme, palette } = useTheme();
   const pickerProps = {
     mode: 'time',
@@ -28,7 +28,7 @@ export function TimePicker({ label, time, onChange }: TimePickerProps): ReactEle
         size="compact"
         variant="tinted"
         label={formatTime(pickerProps.value)}
-        aria-label={t('editor.pickerLabel', { label, value: formatTime(pickerProps.value) })}
+        aria-label={t('pickerLabel', { label, value: formatTime(pickerProps.value) })}
         onPress={() => DateTimePickerAndroid.open({ ...pickerProps, is24Hour: uses24HourClock() })}
       />
     );

@@ -6,6 +6,7 @@ export const common = {
   loading: 'Loading',
   tryAgain: 'Try again',
   goHome: 'Go to Home',
+  pickerLabel: '{{label}}: {{value}}',
   generationFailed: "Couldn't generate now, try again",
   linkFailed: 'This device couldn’t open that link.',
   tabs: { index: 'Home', tests: 'Tests', plan: 'Plan', read: 'Read' },

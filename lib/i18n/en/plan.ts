@@ -92,7 +92,6 @@ export const plan = {
     openSource: 'See this result',
     status: 'Status',
     inactiveHint: 'Its reminders stop and its check-ins are kept. You can restore it at any time.',
-    pickerLabel: '{{label}}: {{value}}',
     save: 'Save',
     saved: 'Goal saved',
     delete: 'Delete goal',

@@ -35,6 +35,11 @@ export function openTab(page: Page, name: 'Home' | 'Tests' | 'Plan' | 'Read') {
   return page.getByRole('tab', { name }).click();
 }
 
+export async function selectOption(page: Page, label: string, optionName: string) {
+  await page.getByLabel(`${label}: `).click();
+  await page.getByRole('radio', { name: optionName }).click();
+}
+
 export function getRunnerPosition(page: Page) {
   return getText(page, /^\d+ of \d+$/);
 }

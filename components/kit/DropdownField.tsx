@@ -6,9 +6,9 @@ import { Dropdown } from 'react-native-element-dropdown';
 import { AppText, getTextStyle } from '@/components/kit/AppText';
 import type { Choice } from '@/components/kit/ChoiceList';
 import { Icon } from '@/components/kit/Icon';
+import { ScreenReaderPicker } from '@/components/kit/ScreenReaderPicker';
 import { FieldFrame } from '@/components/kit/TextField';
 import { useTheme } from '@/components/kit/theme';
-import { ScreenReaderPicker } from '@/components/plan/editor/ScreenReaderPicker';
 import { RADII } from '@/constants/metrics';
 import { labelEnclosingDialog } from '@/lib/dialogLabel';
 
@@ -46,11 +46,11 @@ export function DropdownField<T extends string>({
   value,
   onChange,
 }: DropdownFieldProps<T>): ReactElement {
-  const { t } = useTranslation('plan');
+  const { t } = useTranslation();
   const theme = useTheme();
   const { card, line, accents } = theme.palette;
   const selectedOption = options.find((option) => option.value === value);
-  const spokenLabel = t('editor.pickerLabel', { label, value: selectedOption?.title ?? '' });
+  const spokenLabel = t('pickerLabel', { label, value: selectedOption?.title ?? '' });
   const surfaceStyle = { backgroundColor: card, borderColor: line, borderWidth: 1.5 };
 
   return (
