@@ -176,3 +176,11 @@ test('the gallery leads from Home to a Result and its full-screen picture', asyn
   await expect(page.getByRole('img', { name: /^Everything by this lake/ })).toBeVisible();
   await auditScreen(page, 'painting-full-screen');
 });
+
+test('the full-screen picture opens whole, and one tap zooms in', async ({ page, account }) => {
+  const result = await seedResult(account, 'type');
+  await openSignedIn(page, account, `/result/${result.id}/painting`);
+  await expect(getPainting(page)).toBeInViewport({ ratio: 1 });
+  await getButton(page, 'Zoom in or out').click();
+  await expect(getPainting(page)).not.toBeInViewport({ ratio: 0.5 });
+});

@@ -7,12 +7,14 @@ import { AppText } from '@/components/kit/AppText';
 import { Screen } from '@/components/kit/Screen';
 import { PictureTopBar } from '@/components/painting/PictureTopBar';
 import { ResultPicture } from '@/components/painting/ResultPicture';
+import { SceneBackdrop } from '@/components/painting/SceneBackdrop';
 import { describeScene } from '@/components/painting/sceneText';
 import { useAiLabel } from '@/components/painting/useAiLabel';
 import { WhySceneButton } from '@/components/painting/WhySceneButton';
 import { ZoomablePicture } from '@/components/painting/ZoomablePicture';
 import { ResultGate } from '@/components/result/ResultGate';
 import { isHeadlineWithheld } from '@/core/headline';
+import { getResultScene } from '@/core/paintings';
 import type { Result } from '@/core/schemas/records';
 import { formatDate, formatResultTitle } from '@/lib/formatting';
 
@@ -26,9 +28,15 @@ function PaintingView({ result }: { result: Result }): ReactElement {
     <Screen edges={['bottom']}>
       {/* From iOS 26, a drag to the right anywhere on the screen would go back. */}
       <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
-      <View className="flex-1 bg-well" onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)}>
+      <View className="flex-1" onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)}>
+        <SceneBackdrop scene={getResultScene(result)} />
+        {/* The key fits the picture again after a resize. */}
         {viewport && (
-          <ZoomablePicture viewport={viewport} label={describeScene(result)}>
+          <ZoomablePicture
+            key={`${viewport.width}x${viewport.height}`}
+            viewport={viewport}
+            label={describeScene(result)}
+          >
             <ResultPicture result={result} onPaintingLoad={onPaintingLoad} />
           </ZoomablePicture>
         )}
