@@ -23,6 +23,29 @@ const RunnerLinks = memo(function RunnerLinks({ onBack }: { onBack: () => void }
   );
 });
 
+interface RunnerStatusProps {
+  minutes: number;
+  isLastItem: boolean;
+  isSaved: boolean;
+}
+
+const RunnerStatus = memo(function RunnerStatus({
+  minutes,
+  isLastItem,
+  isSaved,
+}: RunnerStatusProps): ReactElement {
+  const { t } = useTranslation('runner');
+  const status = isLastItem ? t('lastItem') : t('minutesLeft', { minutes });
+  return (
+    <>
+      {isSaved && <Icon name="checkmark-circle" tone="done" size={15} />}
+      <AppText variant="detail" tone="quiet" className="shrink">
+        {isSaved ? t('saved', { status }) : status}
+      </AppText>
+    </>
+  );
+});
+
 interface RunnerHeaderProps {
   test: Test;
   attempt: StoredAttempt | undefined;
@@ -35,7 +58,6 @@ export function RunnerHeader({ test, attempt, itemOrder, isSaved, onBack }: Runn
   const { t } = useTranslation('runner');
   const handleBack = useStableCallback(onBack);
   const minutes = estimateMinutesLeft(test, listStamps(attempt?.answers ?? {}));
-  const status = itemOrder === test.itemCount ? t('lastItem') : t('minutesLeft', { minutes });
 
   return (
     <View className="gap-2 px-4 pb-2 pt-2">
@@ -45,10 +67,7 @@ export function RunnerHeader({ test, attempt, itemOrder, isSaved, onBack }: Runn
         <AppText variant="detail" tone="quiet" className="grow">
           {t('position', { order: itemOrder, total: test.itemCount })}
         </AppText>
-        {isSaved && <Icon name="checkmark-circle" tone="done" size={15} />}
-        <AppText variant="detail" tone="quiet" className="shrink">
-          {isSaved ? t('saved', { status }) : status}
-        </AppText>
+        <RunnerStatus minutes={minutes} isLastItem={itemOrder === test.itemCount} isSaved={isSaved} />
       </View>
     </View>
   );
