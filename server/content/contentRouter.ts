@@ -13,7 +13,8 @@ import { ApiError } from '@/server/http/ApiError';
 import { getOptionalUserId } from '@/server/http/authentication';
 import { listBegunTestIds } from '@/server/records/attempts';
 
-const MAX_CACHE_BYTES = 32 * 1024 * 1024;
+/** Holds the full tables of a catalogue ten times the size of the shipped one. */
+const MAX_CACHE_BYTES = 64 * 1024 * 1024;
 
 interface ContentRequest {
   context: AppContext;
