@@ -1,4 +1,5 @@
 import type { Goal, GoalFields } from '@/core/schemas/records';
+import { pickLatest } from '@/core/stamps';
 
 export const GOAL_CATEGORIES = ['mind', 'body', 'social', 'career', 'love', 'growth'] as const;
 export const GOAL_STATUSES = ['active', 'paused', 'done', 'archived'] as const;
@@ -21,6 +22,24 @@ const TOMBSTONE_TITLE = '-';
 /** Keeps nothing that the person wrote or chose. */
 export function createGoalTombstone({ id, createdAt }: Goal, stamp: number): Goal {
   return { ...DEFAULT_GOAL_FIELDS, title: TOMBSTONE_TITLE, id, createdAt, stamp, deleted: true };
+}
+
+function isAddedAfterDeletion(goal: Goal, tombstone: Goal): boolean {
+  return (
+    !goal.deleted && goal.createdAt !== tombstone.createdAt && Date.parse(goal.createdAt) > tombstone.stamp
+  );
+}
+
+/**
+ * The higher stamp wins, except that a tombstone loses to a goal that was added after the deletion.
+ * A newly added action has a minimal stamp, so only its `createdAt` shows that it came later.
+ */
+export function mergeGoals(local: Goal, remote: Goal): Goal {
+  const latest = pickLatest(local, remote);
+  const other = latest === local ? remote : local;
+  return latest.deleted && isAddedAfterDeletion(other, latest)
+    ? { ...other, stamp: latest.stamp + 1 }
+    : latest;
 }
 
 /** Omits tombstones. Oldest first, so that a new goal moves no other. */

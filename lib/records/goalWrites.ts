@@ -13,16 +13,17 @@ interface ActionGoalWrite {
   resultId: string;
 }
 
+/** The stamp is the lowest possible, so that the goal cannot overwrite edits to `goalId` on another device. */
 export async function writeNewGoal(
   transaction: RecordTransaction,
   goalId: string,
   fields: GoalFields & Pick<Goal, 'sourceShortId'>,
 ): Promise<void> {
-  await transaction.updateRecord('goals', goalId, (_current, stamp) => ({
+  await transaction.updateRecord('goals', goalId, (current) => ({
     ...fields,
     id: goalId,
-    createdAt: toDateTime(transaction.deviceTime),
-    stamp,
+    createdAt: toDateTime(transaction.deviceTime + transaction.syncState.clockOffsetMs),
+    stamp: (current?.stamp ?? 0) + 1,
     deleted: false,
   }));
 }

@@ -1,5 +1,6 @@
 import type { StoredAttempt } from '@/core/attempts';
-import type { Result } from '@/core/schemas/records';
+import { mergeGoals } from '@/core/goals';
+import type { Goal, Result } from '@/core/schemas/records';
 import { listStamps, mapStamps, mergeStampedMaps, pickLatest } from '@/core/stamps';
 import type { RecordEntry, RecordKind, RecordTypes } from '@/lib/records/recordTypes';
 
@@ -52,7 +53,12 @@ const MERGE_RULES: { [K in RecordKind]: MergeRule<RecordTypes[K]> } = {
       completed: mapStamps(progress.completed, transform),
     }),
   },
-  goals: createSingleStampRule(),
+  goals: {
+    ...createSingleStampRule<Goal>(),
+    // The server has already applied mergeGoals to a goal that it acknowledged.
+    merge: (local, remote, isLocalPending) =>
+      isLocalPending ? mergeGoals(local, remote) : pickLatest(local, remote),
+  },
   checkIns: {
     merge: (local, remote) => ({ ...local, days: mergeStampedMaps(local.days, remote.days) }),
     listStamps: ({ days }) => listStamps(days),

@@ -19,11 +19,12 @@ export async function writeUnsavedNote(transaction: RecordTransaction, content: 
 
 /** The tombstone keeps neither the text nor the result ids. */
 export async function writeNoteDeletion(transaction: RecordTransaction, noteId: string): Promise<void> {
-  await transaction.updateRecord(
-    'notes',
-    noteId,
-    (note, stamp) => note && { ...note, text: '', resultIds: [], stamp, deleted: true },
-  );
+  await transaction.updateRecord('notes', noteId, (note, nextStamp) => {
+    if (!note) return undefined;
+    // An unsaved note's id is reused, so its tombstone must lose to a newer note from another device.
+    const stamp = note.saved ? nextStamp : note.stamp + 1;
+    return { ...note, text: '', resultIds: [], stamp, deleted: true };
+  });
 }
 
 /**

@@ -1,5 +1,6 @@
 import type { Database } from 'better-sqlite3';
 
+import { mergeGoals } from '@/core/goals';
 import type { Goal, Owned } from '@/core/schemas/records';
 import { getStatement } from '@/server/database/statements';
 import { ApiError } from '@/server/http/ApiError';
@@ -7,6 +8,7 @@ import { type ChangeRange, getFullRange, IN_CHANGE_RANGE } from '@/server/record
 import { assertStampNotAhead, upsertIfNewer } from '@/server/records/lastWriteWins';
 
 interface GoalRow {
+  user_id: string;
   id: string;
   title: string;
   category: Goal['category'];
@@ -21,11 +23,10 @@ interface GoalRow {
   stamp: number;
 }
 
-export function listGoals(database: Database, range: ChangeRange): Owned<Goal>[] {
-  const rows = getStatement<GoalRow>(database, `SELECT * FROM goals WHERE ${IN_CHANGE_RANGE}`).all(range);
-  return rows.map((row) => ({
+function toGoal(row: GoalRow): Owned<Goal> {
+  return {
     id: row.id,
-    userId: range.userId,
+    userId: row.user_id,
     title: row.title,
     category: row.category,
     sourceResultId: row.source_result_id ?? undefined,
@@ -37,7 +38,21 @@ export function listGoals(database: Database, range: ChangeRange): Owned<Goal>[]
     createdAt: row.created_at,
     deleted: Boolean(row.is_deleted),
     stamp: row.stamp,
-  }));
+  };
+}
+
+function findGoal(database: Database, userId: string, id: string): Goal | undefined {
+  const row = getStatement<GoalRow>(database, 'SELECT * FROM goals WHERE user_id = ? AND id = ?').get(
+    userId,
+    id,
+  );
+  return row && toGoal(row);
+}
+
+export function listGoals(database: Database, range: ChangeRange): Owned<Goal>[] {
+  return getStatement<GoalRow>(database, `SELECT * FROM goals WHERE ${IN_CHANGE_RANGE}`)
+    .all(range)
+    .map(toGoal);
 }
 
 export function listUndeletedGoals(database: Database, userId: string): Owned<Goal>[] {
@@ -46,12 +61,13 @@ export function listUndeletedGoals(database: Database, userId: string): Owned<Go
 
 /** A deleted goal still exists, as a tombstone. */
 export function assertGoalExists(database: Database, userId: string, goalId: string): void {
-  const row = getStatement(database, 'SELECT 1 FROM goals WHERE user_id = ? AND id = ?').get(userId, goalId);
-  if (!row) throw new ApiError('invalid_request', 'no such goal', 'goalId');
+  if (!findGoal(database, userId, goalId)) throw new ApiError('invalid_request', 'no such goal', 'goalId');
 }
 
-export function saveGoal(database: Database, userId: string, goal: Goal): void {
-  assertStampNotAhead(goal.stamp, 'stamp');
+export function saveGoal(database: Database, userId: string, sentGoal: Goal): void {
+  assertStampNotAhead(sentGoal.stamp, 'stamp');
+  const storedGoal = findGoal(database, userId, sentGoal.id);
+  const goal = storedGoal ? mergeGoals(sentGoal, storedGoal) : sentGoal;
   upsertIfNewer(database, userId, 'goals', {
     id: goal.id,
     title: goal.title,

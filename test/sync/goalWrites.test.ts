@@ -3,6 +3,7 @@ import { getCheckInYearId } from '@/core/checkIns';
 import type { GoalFields } from '@/core/schemas/records';
 import type { ApiClient } from '@/lib/api/apiClient';
 import { writeActionGoal, writeGoalChanges, writeGoalDeletion } from '@/lib/records/goalWrites';
+import { advanceClock } from '@/test/server/support/lifecycle';
 import { createAccount } from '@/test/support/accounts';
 import { startTestServer, type TestServer } from '@/test/support/testServer';
 import { TestDevice } from '@/test/sync/TestDevice';
@@ -33,6 +34,14 @@ function deleteGoal({ repository }: TestDevice) {
   return repository.transact((transaction) =>
     writeGoalDeletion(transaction, GOAL_ID, [getCheckInYearId(GOAL_ID, DATE)]),
   );
+}
+
+async function syncInOrder(...devices: TestDevice[]) {
+  for (const device of devices) await device.sync(api);
+}
+
+function listGoalsOfBothDevices() {
+  return [first, second].flatMap((device) => device.listRecords('goals'));
 }
 
 beforeAll(async () => {
@@ -93,4 +102,77 @@ test('an action added after deletion starts without check-ins', async () => {
   await second.sync(api);
   expect(second.listRecords('goals')).toMatchObject([{ title: 'Slow down', deleted: false }]);
   expect(second.listRecords('checkIns')[0].days[DATE][0]).toBe(false);
+});
+
+describe.each([
+  ['first', () => syncInOrder(first, second, first)],
+  ['second', () => syncInOrder(second, first, second)],
+])('when the %s phone syncs before the other', (_, syncBothDevices) => {
+  test('an added action keeps the earlier edits of another phone', async () => {
+    const edits: Partial<GoalFields> = {
+      title: 'Breathe',
+      targetPerWeek: 2,
+      reminderDays: [1],
+      status: 'paused',
+    };
+    await addAction(first);
+    await changeGoal(first, edits);
+    advanceClock(1000);
+    await addAction(second);
+    await syncBothDevices();
+    expect(listGoalsOfBothDevices()).toMatchObject([edits, edits]);
+  });
+
+  test('an action added over a tombstone keeps the earlier edits of another phone', async () => {
+    await addAction(first);
+    await deleteGoal(first);
+    await syncInOrder(first, second);
+    await addAction(first);
+    await changeGoal(first, { title: 'Breathe' });
+    advanceClock(1000);
+    await addAction(second);
+    await syncBothDevices();
+    expect(listGoalsOfBothDevices()).toMatchObject([{ title: 'Breathe' }, { title: 'Breathe' }]);
+  });
+
+  test('an added action restores the goal that another phone deleted earlier', async () => {
+    await addAction(first);
+    await deleteGoal(first);
+    advanceClock(1000);
+    await addAction(second);
+    await syncBothDevices();
+    expect(listGoalsOfBothDevices()).toMatchObject([ACTION.template, ACTION.template]);
+  });
+
+  test('an added action does not restore the goal that another phone deleted later', async () => {
+    await addAction(first);
+    advanceClock(1000);
+    await addAction(second);
+    advanceClock(1000);
+    await deleteGoal(first);
+    await syncBothDevices();
+    expect(listGoalsOfBothDevices()).toMatchObject([{ deleted: true }, { deleted: true }]);
+  });
+});
+
+test('an action added during the pull of its earlier tombstone is kept', async () => {
+  await addAction(first);
+  await deleteGoal(first);
+  await first.sync(api);
+  advanceClock(1000);
+  await second.sync(async (request) => {
+    await addAction(second);
+    return api(request);
+  });
+  await syncInOrder(second, first);
+  expect(listGoalsOfBothDevices()).toMatchObject([ACTION.template, ACTION.template]);
+});
+
+test('a goal added on a phone whose clock is ahead can be deleted', async () => {
+  first.clockErrorMs = 86_400_000;
+  await addAction(first);
+  await syncInOrder(first, second);
+  await deleteGoal(second);
+  await syncInOrder(second, first);
+  expect(listGoalsOfBothDevices()).toMatchObject([{ deleted: true }, { deleted: true }]);
 });

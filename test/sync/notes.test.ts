@@ -1,5 +1,6 @@
 import type { ApiClient } from '@/lib/api/apiClient';
 import { writeSavedNote, writeUnsavedNote } from '@/lib/records/noteWrites';
+import { advanceClock } from '@/test/server/support/lifecycle';
 import { createAccount } from '@/test/support/accounts';
 import { startTestServer, type TestServer } from '@/test/support/testServer';
 import { TestDevice } from '@/test/sync/TestDevice';
@@ -58,4 +59,15 @@ test('saving the same note on two devices makes one saved note', async () => {
   await saveFirstNote(secondDevice);
   await syncBothDevices();
   expect(listNotes(secondDevice)).toMatchObject([{ text: 'First.', saved: true }]);
+});
+
+test('saving a note keeps the newer unsaved note of another device', async () => {
+  await storeGeneratedNote(firstDevice, 'Second.');
+  advanceClock(1000);
+  await saveFirstNote(secondDevice);
+  await syncBothDevices();
+  expect(listNotes(secondDevice)).toMatchObject([
+    { text: 'First.', saved: true },
+    { text: 'Second.', saved: false },
+  ]);
 });
