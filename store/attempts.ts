@@ -5,6 +5,7 @@ import { getResultId } from '@/core/ids';
 import type { TestSummary } from '@/core/schemas/content';
 import { writeAbandonment, writeAnswer, writeResultOnce, type AnswerWrite } from '@/lib/records/answerWrites';
 import type { RecordTransaction } from '@/lib/records/RecordTransaction';
+import { reportUnexpectedError } from '@/store/api';
 import { fetchTestPack } from '@/store/content';
 import { useClockStore } from '@/store/useClockStore';
 import { useRecordStore, useRecordTable, writeRecords } from '@/store/useRecordStore';
@@ -36,11 +37,12 @@ export function abandonOpenAttempts(testId: string): Promise<void> {
 export async function abandonStaleAttempts(): Promise<void> {
   for (const attempt of listOpenAttempts()) {
     // The stored pack's version, not the catalogue's: until a new pack arrives, the old one stays in use.
-    const { test } = await fetchTestPack(attempt.testId);
+    const pack = await fetchTestPack(attempt.testId).catch(reportUnexpectedError);
+    if (!pack) continue;
     await writeRecords(async (transaction) => {
       // The earlier of the two clocks, so that one phone set ahead cannot abandon attempts on all of them.
       const nowMs = transaction.deviceTime + Math.min(0, transaction.syncState.clockOffsetMs);
-      if (getRestartReason(attempt, test, nowMs)) await writeAbandonment(transaction, attempt.id);
+      if (getRestartReason(attempt, pack.test, nowMs)) await writeAbandonment(transaction, attempt.id);
     });
   }
 }
@@ -50,8 +52,8 @@ export async function restoreMissingResults(): Promise<void> {
   const { attempts, results } = useRecordStore.getState();
   for (const attempt of Object.values(attempts)) {
     if (attempt.status !== 'completed' || getResultId(attempt.id) in results) continue;
-    const pack = await fetchTestPack(attempt.testId);
-    if (pack.test.version !== attempt.testVersion) continue;
+    const pack = await fetchTestPack(attempt.testId).catch(reportUnexpectedError);
+    if (!pack || pack.test.version !== attempt.testVersion) continue;
     await writeRecords((transaction) => writeResultOnce(transaction, pack, attempt.id));
   }
 }

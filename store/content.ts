@@ -13,6 +13,7 @@ import {
   downloadCatalogue,
   downloadPack,
   getStoredRevision,
+  listPackCacheNames,
   readStoredCatalogue,
   readStoredPack,
 } from '@/lib/content/packs';
@@ -79,8 +80,9 @@ async function downloadOutdatedContent(): Promise<Catalogue> {
   const catalogue = await downloadCatalogue(api);
   queryClient.setQueryData(CATALOGUE_QUERY_KEY, catalogue);
 
+  const packCacheNames = await listPackCacheNames();
   for (const test of listDownloadableTests(catalogue.tests)) {
-    if ((await getStoredRevision(test.id)) >= test.revision) continue;
+    if (getStoredRevision(packCacheNames, test.id) >= test.revision) continue;
     await delay(DOWNLOAD_INTERVAL_MS);
     try {
       await downloadPack(api, test.id);

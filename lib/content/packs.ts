@@ -4,22 +4,30 @@ import { listCacheNames, readCache, removeCache, writeCache } from '@/lib/conten
 import { STARTER_CONTENT } from '@/lib/content/starterContent';
 
 const CATALOGUE_CACHE_NAME = 'catalogue';
+const PACKS_PREFIX = 'packs/';
 
 // The revision is part of the cache name, so that finding outdated packs reads no values.
 function getPackPrefix(testId: string): string {
-  return `packs/${testId}/`;
+  return `${PACKS_PREFIX}${testId}/`;
+}
+
+export function listPackCacheNames(): Promise<string[]> {
+  return listCacheNames(PACKS_PREFIX);
 }
 
 /** The revision of the pack on this device, or 0 when there is none. */
-export async function getStoredRevision(testId: string): Promise<number> {
+export function getStoredRevision(packCacheNames: string[], testId: string): number {
   const prefix = getPackPrefix(testId);
-  const cachedRevisions = (await listCacheNames(prefix)).map((name) => Number(name.slice(prefix.length)));
+  const cachedRevisions = packCacheNames
+    .filter((name) => name.startsWith(prefix))
+    .map((name) => Number(name.slice(prefix.length)));
   const starterTest = STARTER_CONTENT.pack.test;
   return Math.max(testId === starterTest.id ? starterTest.revision : 0, ...cachedRevisions);
 }
 
 export async function readStoredPack(testId: string): Promise<TestPack | undefined> {
-  const cachedPack = await readCache<TestPack>(getPackPrefix(testId) + (await getStoredRevision(testId)));
+  const revision = getStoredRevision(await listPackCacheNames(), testId);
+  const cachedPack = await readCache<TestPack>(getPackPrefix(testId) + revision);
   return cachedPack ?? (testId === STARTER_CONTENT.pack.test.id ? STARTER_CONTENT.pack : undefined);
 }
 

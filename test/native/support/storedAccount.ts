@@ -79,7 +79,7 @@ function createFixedApi(data: unknown): ApiClient {
 }
 
 /** Fills device storage with a signed-in premium account, every kind of record, and their content. */
-export async function storeAccount() {
+export async function storeAccount(extraEntries: RecordEntry[] = []) {
   await AsyncStorage.setItem(USER_KEY, JSON.stringify(user));
   const repository = new RecordRepository({
     storage: AsyncStorage,
@@ -87,7 +87,7 @@ export async function storeAccount() {
     getDeviceTime: () => NOW_MS,
   });
   await repository.transact(async (transaction) =>
-    listEntries().forEach((entry) => transaction.putEntry(entry)),
+    [...listEntries(), ...extraEntries].forEach((entry) => transaction.putEntry(entry)),
   );
   await downloadArticles(createFixedApi({ format: PACK_FORMAT_VERSION, articles: [article] }));
   for (const testId of ['big-five', 'anxiety']) await downloadPack(createFixedApi(getPack(testId)), testId);
