@@ -8,7 +8,6 @@ import {
   type PendingUpload,
   type RecordKind,
 } from '@/lib/records/recordTypes';
-import { moveRecordsToRetake } from '@/lib/sync/retakes';
 import { createUploadRequests } from '@/lib/sync/uploadRequests';
 
 const ENTRIES_PER_BATCH = 50;
@@ -50,8 +49,9 @@ async function uploadBatch(
   entries: PendingEntry[],
 ): Promise<void> {
   try {
-    for (const request of createUploadRequests(kind, entries)) {
-      await moveRecordsToRetake(repository, request, await api(request));
+    for (const { handleResponse, ...request } of createUploadRequests(kind, entries)) {
+      const response = await api(request);
+      await handleResponse?.(repository, response);
     }
     await updatePendingUploads(repository, entries, getUnacknowledgedUpload);
   } catch (error) {

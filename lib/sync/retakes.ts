@@ -1,6 +1,6 @@
 import { getResultId } from '@/core/ids';
-import { resultSchema, type AttemptWithAnswers } from '@/core/schemas/records';
-import type { ApiRequest, ApiResponse } from '@/lib/api/apiClient';
+import { resultSchema } from '@/core/schemas/records';
+import type { ApiResponse } from '@/lib/api/apiClient';
 import type { RecordRepository } from '@/lib/records/RecordRepository';
 
 /**
@@ -9,11 +9,10 @@ import type { RecordRepository } from '@/lib/records/RecordRepository';
  */
 export async function moveRecordsToRetake(
   repository: RecordRepository,
-  request: ApiRequest,
+  localAttemptId: string,
   response: ApiResponse,
 ): Promise<void> {
-  if (request.url !== '/results') return;
-  const localId = getResultId((request.data as AttemptWithAnswers).attempt.id);
+  const localId = getResultId(localAttemptId);
   const { id, attemptId } = resultSchema.parse((response.data as { result: unknown }).result);
   if (id === localId) return;
 

@@ -2,8 +2,15 @@ import { toAttemptWithAnswers } from '@/core/attempts';
 import { MAX_BATCH_SIZE, MAX_MERGE_ATTEMPT_COUNT } from '@/core/limits';
 import type { CheckIn, ResultVisual, ShortProgress } from '@/core/schemas/records';
 import { listEntriesAfter, toDateTime } from '@/core/stamps';
-import type { ApiRequest } from '@/lib/api/apiClient';
+import type { ApiRequest, ApiResponse } from '@/lib/api/apiClient';
+import type { RecordRepository } from '@/lib/records/RecordRepository';
 import type { PendingEntry, RecordKind } from '@/lib/records/recordTypes';
+import { moveRecordsToRetake } from '@/lib/sync/retakes';
+
+interface UploadRequest extends ApiRequest {
+  /** Runs before the uploaded entries leave the queue. */
+  handleResponse?: (repository: RecordRepository, response: ApiResponse) => Promise<void>;
+}
 
 export function splitIntoBatches<T>(values: T[], batchSize: number): T[][] {
   return Array.from({ length: Math.ceil(values.length / batchSize) }, (_, index) =>
@@ -19,9 +26,16 @@ function createPutRequests(url: string, field: string, records: unknown[]): ApiR
   }));
 }
 
-function createAttemptRequests({ record, pending }: PendingEntry<'attempts'>): ApiRequest[] {
+function createAttemptRequests({ record, pending }: PendingEntry<'attempts'>): UploadRequest[] {
   if (record.status === 'completed') {
-    return [{ method: 'POST', url: '/results', data: toAttemptWithAnswers(record) }];
+    return [
+      {
+        method: 'POST',
+        url: '/results',
+        data: toAttemptWithAnswers(record),
+        handleResponse: (repository, response) => moveRecordsToRetake(repository, record.id, response),
+      },
+    ];
   }
   const { attempt, answers } = toAttemptWithAnswers(record, pending.baseStamp);
   const answerRequests = createPutRequests('/answers', 'answers', answers);
@@ -60,7 +74,7 @@ function toCheckIns({ record, pending }: PendingEntry<'checkIns'>): CheckIn[] {
   }));
 }
 
-const REQUEST_BUILDERS: { [K in RecordKind]: (entries: PendingEntry<K>[]) => ApiRequest[] } = {
+const REQUEST_BUILDERS: { [K in RecordKind]: (entries: PendingEntry<K>[]) => UploadRequest[] } = {
   attempts: (entries) => [
     ...createGuestMergeRequests(entries.filter(({ pending }) => pending.isGuestMerge)),
     ...entries.filter(({ pending }) => !pending.isGuestMerge).flatMap(createAttemptRequests),
@@ -87,6 +101,6 @@ const REQUEST_BUILDERS: { [K in RecordKind]: (entries: PendingEntry<K>[]) => Api
 export function createUploadRequests<K extends RecordKind>(
   kind: K,
   entries: PendingEntry<K>[],
-): ApiRequest[] {
+): UploadRequest[] {
   return REQUEST_BUILDERS[kind](entries);
 }
