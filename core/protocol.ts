@@ -1,6 +1,9 @@
 /** Response header with the server's clock, in milliseconds since the epoch. */
 export const SERVER_TIME_HEADER = 'x-server-time';
 
+/** Request header with the time of the latest change that the device has seen on the server. */
+export const LAST_CHANGE_HEADER = 'x-last-change';
+
 export const ERROR_STATUSES = {
   invalid_request: 400,
   invalid_reset_code: 400,
@@ -13,6 +16,7 @@ export const ERROR_STATUSES = {
   email_in_use: 409,
   purchase_in_use: 409,
   clock_skew: 409,
+  server_restored: 409,
   payload_too_large: 413,
   rate_limited: 429,
   daily_note_limit: 429,

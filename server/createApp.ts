@@ -19,6 +19,7 @@ import { createRequestLogger } from '@/server/http/requestLogger';
 import { parseSmallBody } from '@/server/http/requestParsing';
 import { createWebRouter } from '@/server/http/webRouter';
 import { createRecordsRouter } from '@/server/records/recordsRouter';
+import { createRestoreCheck } from '@/server/records/restoreCheck';
 
 function createContext(dependencies: AppDependencies): AppContext {
   const { database, services, logger, rateLimits = RATE_LIMITS } = dependencies;
@@ -41,6 +42,7 @@ export function createApp(dependencies: AppDependencies): Express {
   app.use(setApiHeaders, createCorsHandler(settings.ALLOWED_ORIGINS));
   app.get('/health', createHealthCheck(database));
   app.use(createAuthenticator(context), createCallerRateLimiter(rateLimits));
+  app.use(createRestoreCheck(database));
   // The records router parses its own, larger bodies.
   app.use(createRecordsRouter(context));
   app.use(parseSmallBody);

@@ -6,7 +6,7 @@ import type { User } from '@/core/schemas/records';
 import type { ApiRequest } from '@/lib/api/apiClient';
 import { clearCache } from '@/lib/content/contentCache';
 import { queryClient } from '@/lib/queryClient';
-import { adoptGuestRecords } from '@/lib/records/guestRecords';
+import { adoptRecords } from '@/lib/records/adoptRecords';
 import { RecordRepository } from '@/lib/records/RecordRepository';
 import { i18n } from '@/lib/i18n';
 import { removeSharedFiles } from '@/lib/sharing/shareFile';
@@ -19,7 +19,7 @@ import { resetOwnerPreferences } from '@/store/usePreferenceStore';
 import { getRepository, mirrorEntries, setRepository, useRecordStore } from '@/store/useRecordStore';
 import { useSessionStore, type SessionState } from '@/store/useSessionStore';
 import { dismissSnackbar, showSnackbar } from '@/store/useSnackbarStore';
-import { schedulePush, startSync, stopSync } from '@/store/useSyncStore';
+import { schedulePush, startSync, stopSync, syncWithTimeout } from '@/store/useSyncStore';
 
 function createRepository(ownerId: string): RecordRepository {
   const repository: RecordRepository = new RecordRepository({
@@ -38,7 +38,7 @@ function createRepository(ownerId: string): RecordRepository {
 async function activateSession(session: SessionState): Promise<void> {
   const repository = createRepository(session.user?.id ?? GUEST_OWNER_ID);
   const { corruptCount } = await repository.load();
-  if (session.user) await adoptGuestRecords(createRepository(GUEST_OWNER_ID), repository);
+  if (session.user) await adoptRecords(createRepository(GUEST_OWNER_ID), repository);
 
   stopSync();
   await useRecordStore.getState().repository?.close();
@@ -57,11 +57,21 @@ export async function restoreSession(): Promise<void> {
   await activateSession({ user, token: token ?? undefined });
 }
 
+async function endPreviousSession(previousUser: User, user: User): Promise<void> {
+  // Detects a server restore, after which the synced records must be kept too.
+  await syncWithTimeout();
+  await endSession('keep');
+  // The same address with a new id: a restore removed the account, and its owner has created it again.
+  if (user.email !== '' && user.email === previousUser.email) {
+    await adoptRecords(createRepository(previousUser.id), createRepository(user.id));
+  }
+}
+
 /** Signs the device in and moves the guest's records into the account. */
 export async function beginSession({ user, token }: Session): Promise<void> {
   const previousUser = useSessionStore.getState().user;
   // The old user goes first, so that an interruption cannot pair them with the new token.
-  if (previousUser && previousUser.id !== user.id) await endSession('keep');
+  if (previousUser && previousUser.id !== user.id) await endPreviousSession(previousUser, user);
   await writeToken(token);
   await writeDurably(AsyncStorage, [[USER_KEY, JSON.stringify(user)]]);
   await activateSession({ user, token });

@@ -8,6 +8,7 @@ import { synchroniseRecords } from '@/lib/sync/synchronise';
 import { SyncScheduler } from '@/lib/sync/SyncScheduler';
 import { getApi, reportUnexpectedError } from '@/store/api';
 import { getRepository } from '@/store/useRecordStore';
+import { selectIsSessionExpired, useSessionStore } from '@/store/useSessionStore';
 
 const SYNC_TIMEOUT_MS = 5000;
 
@@ -50,9 +51,14 @@ export function schedulePush(): void {
   scheduler?.schedulePush();
 }
 
-/** Resolves when the attempt ends, whether or not it succeeded. Does nothing without a live session. */
+/** Resolves when the attempt ends, whether or not it succeeded. Does nothing for a guest. */
 export async function syncNow(): Promise<void> {
-  await scheduler?.runNow();
+  if (selectIsSessionExpired(useSessionStore.getState())) {
+    // The server stores nothing without a token, but it still reports a restore, which requeues the records.
+    await synchroniseRecords(getRepository(), getApi(), 'full').catch(reportUnexpectedError);
+  } else {
+    await scheduler?.runNow();
+  }
 }
 
 /** For actions that the person waits on, and that go ahead without the server. */

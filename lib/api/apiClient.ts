@@ -9,6 +9,7 @@ export interface ApiRequest {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   url: string;
   data?: unknown;
+  headers?: Record<string, string>;
   /** In milliseconds. */
   timeout?: number;
 }

@@ -11,7 +11,13 @@ import {
 import { getOwnerPrefix } from '@/lib/storage/storageKeys';
 import { withStorageLock } from '@/lib/storage/storageLock';
 
-const INITIAL_SYNC_STATE: SyncState = { cursor: 0, clockOffsetMs: 0 };
+const INITIAL_SYNC_STATE: SyncState = { cursor: 0, clockOffsetMs: 0, lastChangeMs: 0 };
+
+/** The first release stored no `lastChangeMs`. A cursor is the time of the last change pulled. */
+function parseSyncState(value: string): SyncState {
+  const stored: Omit<SyncState, 'lastChangeMs'> = JSON.parse(value);
+  return { lastChangeMs: stored.cursor, ...stored };
+}
 
 export class RepositoryClosedError extends Error {}
 
@@ -49,7 +55,7 @@ export class RecordRepository {
     for (const [key, value] of pairs) {
       if (!value) continue;
       try {
-        if (key === this.syncStateKey) this.syncState = JSON.parse(value);
+        if (key === this.syncStateKey) this.syncState = parseSyncState(value);
         else this.entries.set(key, JSON.parse(value));
       } catch {
         corruptPairs.push([key, value]);
@@ -109,6 +115,8 @@ export class RecordRepository {
   /** Removes what the server already has. Unsent entries upload at the owner's next sign-in. */
   async removeSynced(): Promise<void> {
     await this.close();
+    // Another browser tab may have queued an entry since the last read.
+    await this.load();
     const keys = await listKeys(this.options.storage, this.ownerPrefix);
     const syncedKeys = keys.filter((key) => !this.entries.get(key)?.pending);
     // The cursor goes first, so that an interruption cannot leave it ahead of the records.
@@ -136,11 +144,11 @@ export class RecordRepository {
   /** Sets unparseable values aside and rewinds the cursor, so that the next pull restores them. */
   private async quarantine(pairs: StoragePair[]): Promise<void> {
     const { storage } = this.options;
-    await writeDurably(
-      storage,
-      pairs.map(([key, value]) => [`${this.ownerPrefix}corrupt/${key}`, value]),
-    );
-    await storage.multiRemove([this.syncStateKey, ...pairs.map(([key]) => key)]);
-    this.syncState = INITIAL_SYNC_STATE;
+    this.syncState = { ...this.syncState, cursor: 0 };
+    await writeDurably(storage, [
+      [this.syncStateKey, JSON.stringify(this.syncState)],
+      ...pairs.map(([key, value]): StoragePair => [`${this.ownerPrefix}corrupt/${key}`, value]),
+    ]);
+    await storage.multiRemove(pairs.map(([key]) => key));
   }
 }

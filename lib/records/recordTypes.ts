@@ -49,4 +49,6 @@ export interface SyncState {
   cursor: number;
   /** Server clock minus device clock. */
   clockOffsetMs: number;
+  /** The server's time of the latest change that this device has pushed or pulled. */
+  lastChangeMs: number;
 }

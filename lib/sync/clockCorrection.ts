@@ -38,7 +38,11 @@ function correctClock(
 
     // A restamped record may now lose to a remote write that it beat before, so pull everything again.
     const cursor = skewedEntries.length > 0 ? 0 : transaction.syncState.cursor;
-    transaction.syncState = { cursor, clockOffsetMs: storedOffsetMs + correctionMs };
+    transaction.syncState = {
+      ...transaction.syncState,
+      cursor,
+      clockOffsetMs: storedOffsetMs + correctionMs,
+    };
   });
 }
 

@@ -4,6 +4,7 @@ import type { CheckIn, ShortProgress } from '@/core/schemas/records';
 import { pullResponseSchema, type PullResponse } from '@/core/schemas/sync';
 import type { ResultShortProgress } from '@/core/shorts';
 import type { ApiClient } from '@/lib/api/apiClient';
+import { ApiError } from '@/lib/api/ApiError';
 import { mergeEntries } from '@/lib/records/mergeRules';
 import type { RecordRepository } from '@/lib/records/RecordRepository';
 import type { RecordEntry, RecordKind, RecordTypes } from '@/lib/records/recordTypes';
@@ -50,10 +51,12 @@ function applyPage(repository: RecordRepository, page: PullResponse, requestedCu
       const local = await transaction.getEntry(remote.kind, remote.record.id);
       transaction.putEntry(local ? mergeEntries(local, remote) : remote);
     }
-    // A clock correction rewinds the cursor while a page is in flight; that rewind must stand.
-    if (transaction.syncState.cursor === requestedCursor) {
-      transaction.syncState = { ...transaction.syncState, cursor: page.cursor };
-    }
+    const { syncState } = transaction;
+    // A clock correction or a discard rewinds the cursor while a page is in flight; that rewind must stand.
+    if (syncState.cursor !== requestedCursor) return;
+    // Only the last page's cursor covers this device's own uploads.
+    const lastChangeMs = page.hasMore ? Math.max(syncState.lastChangeMs, page.cursor) : page.cursor;
+    transaction.syncState = { ...syncState, cursor: page.cursor, lastChangeMs };
   });
 }
 
@@ -63,6 +66,8 @@ export async function pullChanges(repository: RecordRepository, api: ApiClient):
     const { cursor } = repository.getSyncState();
     const { data } = await api({ method: 'GET', url: `/sync?cursor=${cursor}` });
     const page = pullResponseSchema.parse(data);
+    // The server cannot report a rollback that did not restart it, such as that of a virtual machine.
+    if (page.cursor < cursor) throw new ApiError('server_restored');
     await applyPage(repository, page, cursor);
     isUpToDate = !page.hasMore && repository.getSyncState().cursor === page.cursor;
   }

@@ -42,6 +42,15 @@ function getUnacknowledgedUpload(current: PendingEntry, sent: PendingEntry): Pen
   return getLatestStamp(current) > sentStamp ? { baseStamp: sentStamp } : undefined;
 }
 
+/** An entry that was edited while its upload was in flight has not been refused in its current form. */
+function markRejected(repository: RecordRepository, entry: PendingEntry, code: ApiErrorCode): Promise<void> {
+  return updatePendingUploads(repository, [entry], (current, sent) =>
+    getLatestStamp(current) > getLatestStamp(sent)
+      ? current.pending
+      : { ...current.pending, rejectionCode: code },
+  );
+}
+
 async function uploadBatch(
   repository: RecordRepository,
   api: ApiClient,
@@ -57,10 +66,7 @@ async function uploadBatch(
   } catch (error) {
     const code = getApiErrorCode(error);
     if (!code || !REJECTION_CODES.includes(code)) throw error;
-    if (entries.length === 1) {
-      await updatePendingUploads(repository, entries, ({ pending }) => ({ ...pending, rejectionCode: code }));
-      return;
-    }
+    if (entries.length === 1) return markRejected(repository, entries[0], code);
     // The server refuses a batch whole, so resend each entry alone to isolate the refused one.
     for (const entry of entries) await uploadBatch(repository, api, kind, [entry]);
   }

@@ -26,6 +26,8 @@ export type { FailureRule };
 export interface TestServerOptions {
   /** Defaults to the repository's content. */
   content?: Content;
+  /** Defaults to an in-memory database. */
+  databasePath?: string;
   webDirectory?: string;
   /** Creates the accounts of dev/testLogins.ts. */
   seedLogins?: boolean;
@@ -39,7 +41,7 @@ export interface TestServerOptions {
 export interface TestServer {
   url: string;
   database: Database;
-  /** A temporary DATA_DIR for files. The database is in memory. */
+  /** A temporary DATA_DIR for files. */
   dataDirectory: string;
   sentMail: Mail[];
   logLines: string[];
@@ -53,7 +55,7 @@ const HIGH_RATE_LIMITS = Object.fromEntries(
 
 /** Starts the real app, with the dev stand-ins, on an in-memory database and a free loopback port. */
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
-  const database = openDatabase(':memory:');
+  const database = openDatabase(options.databasePath ?? ':memory:');
   publishContent(database, options.content ?? getContent());
   if (options.seedLogins) await seedLogins(database);
 

@@ -4,7 +4,7 @@ import type { ApiClient } from '@/lib/api/apiClient';
 import { writeAnswer } from '@/lib/records/answerWrites';
 import { RecordRepository } from '@/lib/records/RecordRepository';
 import type { RecordKind, RecordTypes } from '@/lib/records/recordTypes';
-import { synchroniseRecords } from '@/lib/sync/synchronise';
+import { synchroniseRecords, type SyncScope } from '@/lib/sync/synchronise';
 import { getPack } from '@/test/support/packs';
 import { MemoryStorage } from '@/test/sync/MemoryStorage';
 
@@ -36,8 +36,8 @@ export class TestDevice {
     return this.repository.load();
   }
 
-  sync(api: ApiClient) {
-    return synchroniseRecords(this.repository, api, 'full');
+  sync(api: ApiClient, scope: SyncScope = 'full') {
+    return synchroniseRecords(this.repository, api, scope);
   }
 
   listRecords<K extends RecordKind>(kind: K) {

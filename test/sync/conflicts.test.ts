@@ -1,7 +1,7 @@
 import { setTimeout as delay } from 'node:timers/promises';
 
 import { createApiClient, type ApiClient } from '@/lib/api/apiClient';
-import { adoptGuestRecords } from '@/lib/records/guestRecords';
+import { adoptRecords } from '@/lib/records/adoptRecords';
 import { createAccount } from '@/test/support/accounts';
 import { startLocalServer } from '@/test/support/localServer';
 import { startTestServer, type TestServer } from '@/test/support/testServer';
@@ -141,6 +141,16 @@ test('an edit made while its record uploads stays queued', async () => {
   expect(second.listRecords('goals')[0].title).toBe('Edited in flight');
 });
 
+test('an edit made while its refused record uploads is sent', async () => {
+  await first.saveGoal('g', { targetPerWeek: 9 });
+  await first.sync(async (request) => {
+    if (first.listRecords('goals')[0].targetPerWeek === 9) await first.saveGoal('g', { targetPerWeek: 2 });
+    return api(request);
+  });
+  await syncInOrder(second);
+  expect(second.listRecords('goals')).toMatchObject([{ targetPerWeek: 2 }]);
+});
+
 test("a captive portal's 200 does not acknowledge a write", async () => {
   const portal = await startLocalServer((_request, response) =>
     response.end('<html>Sign in to Wi-Fi</html>'),
@@ -166,7 +176,7 @@ test("a guest's finished and unfinished attempts reach the account", async () =>
   const guest = new TestDevice(first.storage, 'guest');
   await guest.completeAnxietyTest('finished', 1);
   await guest.saveAnswer('type', 'unfinished', 1, 4);
-  await adoptGuestRecords(guest.repository, first.repository);
+  await adoptRecords(guest.repository, first.repository);
   await syncInOrder(first, second);
   expect(second.listRecords('attempts').map(({ status }) => status)).toEqual(['completed', 'in_progress']);
 });

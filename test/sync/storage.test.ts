@@ -63,6 +63,13 @@ test("two browser tabs keep each other's answers", async () => {
   expect(listAnsweredItems()).toEqual(['1', '2']);
 });
 
+test("sign-out keeps another browser tab's unsent record", async () => {
+  await new TestDevice(device.storage).saveAnswer('type', 'a', 1, 4);
+  await device.repository.removeSynced();
+  await device.restart();
+  expect(device.listRecords('attempts')).toHaveLength(1);
+});
+
 test("one owner's queue is invisible to another", async () => {
   await device.saveGoal('g');
   const otherOwner = new TestDevice(device.storage, 'other');

@@ -25,6 +25,7 @@ jest.mock(
 );
 jest.mock('expo-secure-store', () => ({
   getItemAsync: jest.fn(async () => 'session-token'),
+  setItemAsync: jest.fn(),
   deleteItemAsync: jest.fn(),
 }));
 jest.mock('@react-native-community/datetimepicker', () => () => null);

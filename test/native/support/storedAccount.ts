@@ -18,7 +18,7 @@ import { NOW_MS } from '@/test/native/support/launchApp';
 import { buildCheckInTable, buildGoal } from '@/test/support/goals';
 import { getContent, getPack } from '@/test/support/packs';
 
-const user: User = {
+export const user: User = {
   id: '0b0f7a52-6c1e-4f0b-9d53-3f1c2a7e8b41',
   email: 'premium@tarn.test',
   createdAt: toDateTime(NOW_MS - 90 * DAY_MS),
