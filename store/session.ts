@@ -30,6 +30,9 @@ function createRepository(ownerId: string): RecordRepository {
       mirrorEntries(repository, entries);
       if (entries.some(({ pending }) => pending && !pending.rejectionCode)) schedulePush();
     },
+    onRemove: () => {
+      if (useRecordStore.getState().repository === repository) setRepository(repository);
+    },
   });
   return repository;
 }

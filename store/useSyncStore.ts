@@ -3,6 +3,8 @@ import { create } from 'zustand';
 import { getApiErrorCode } from '@/lib/api/ApiError';
 import { delay } from '@/lib/delay';
 import type { RecordRepository } from '@/lib/records/RecordRepository';
+import type { RecordEntry } from '@/lib/records/recordTypes';
+import { discardRejectedEntry } from '@/lib/sync/discard';
 import { requeueRejectedEntries } from '@/lib/sync/push';
 import { synchroniseRecords } from '@/lib/sync/synchronise';
 import { SyncScheduler } from '@/lib/sync/SyncScheduler';
@@ -68,6 +70,11 @@ export function syncWithTimeout(): Promise<void> {
 
 export async function retryRejectedWrites(): Promise<void> {
   await requeueRejectedEntries(getRepository());
+  await syncNow();
+}
+
+export async function discardRejectedWrite({ kind, record }: RecordEntry): Promise<void> {
+  await discardRejectedEntry(getRepository(), kind, record.id);
   await syncNow();
 }
 

@@ -6,6 +6,7 @@ import { Card } from '@/components/kit/Card';
 import { DetailRow } from '@/components/kit/DetailRow';
 import { IconDisc } from '@/components/kit/Icon';
 import { Tag } from '@/components/kit/Tag';
+import { DiscardLink } from '@/components/sync/DiscardLink';
 import type { IconName } from '@/constants/icons';
 import { i18n } from '@/lib/i18n';
 import type { PendingEntry, RecordKind, RecordTypes } from '@/lib/records/recordTypes';
@@ -47,6 +48,7 @@ export function UnsentEntryCard({ entry }: { entry: PendingEntry }): ReactElemen
   const { t } = useTranslation('sync', { keyPrefix: 'unsent' });
   const title = useRecordStore((tables) => getEntryTitle(entry, tables));
   const kindLabel = t(`kinds.${entry.kind}`);
+  const name = title === undefined ? kindLabel : t('name', { kind: kindLabel, title });
   const isRejected = entry.pending.rejectionCode !== undefined;
 
   return (
@@ -56,8 +58,9 @@ export function UnsentEntryCard({ entry }: { entry: PendingEntry }): ReactElemen
         detail={title === undefined ? undefined : kindLabel}
         leading={<IconDisc name={KIND_ICONS[entry.kind]} accent="action" />}
       >
-        <View className="mt-1.5 flex-row">
+        <View className="mt-1.5 flex-row flex-wrap items-center justify-between gap-x-3">
           <Tag label={t(isRejected ? 'rejected' : 'waiting')} accent={isRejected ? 'caution' : 'neutral'} />
+          {isRejected && <DiscardLink entry={entry} name={name} />}
         </View>
       </DetailRow>
     </Card>

@@ -27,6 +27,8 @@ export interface RepositoryOptions {
   getDeviceTime: () => number;
   /** Called after entries have been stored, never before. */
   onChange?: (entries: RecordEntry[]) => void;
+  /** Called after entries have been removed. */
+  onRemove?: () => void;
 }
 
 /** One owner's records and write queue in device storage. */
@@ -65,11 +67,12 @@ export class RecordRepository {
     return { corruptCount: corruptPairs.length };
   }
 
-  /** Picks up a value that another browser tab wrote. */
+  /** Picks up a value that another browser tab wrote or removed. */
   async reloadKey(key: string): Promise<void> {
     if (!key.startsWith(this.recordPrefix)) return;
     const entry = await readJson<RecordEntry>(this.options.storage, key);
     if (entry) this.publish(new Map([[key, entry]]));
+    else this.publishRemoval([key]);
   }
 
   listEntries(): RecordEntry[] {
@@ -123,7 +126,7 @@ export class RecordRepository {
     await this.options.storage.multiRemove([this.syncStateKey, ...syncedKeys]);
   }
 
-  private async commit({ changedEntries, syncState }: RecordTransaction): Promise<void> {
+  private async commit({ changedEntries, removedKeys, syncState }: RecordTransaction): Promise<void> {
     const pairs = [...changedEntries].map(([key, entry]): StoragePair => [key, JSON.stringify(entry)]);
     if (pairs.length > 0) {
       await writeDurably(this.options.storage, pairs);
@@ -134,11 +137,21 @@ export class RecordRepository {
       await writeDurably(this.options.storage, [[this.syncStateKey, JSON.stringify(syncState)]]);
       this.syncState = syncState;
     }
+    // Last, so that the cursor has been rewound before a record that needs pulling again is gone.
+    if (removedKeys.length > 0) {
+      await this.options.storage.multiRemove(removedKeys);
+      this.publishRemoval(removedKeys);
+    }
   }
 
   private publish(changedEntries: Map<string, RecordEntry>): void {
     changedEntries.forEach((entry, key) => this.entries.set(key, entry));
     if (!this.isClosed) this.options.onChange?.([...changedEntries.values()]);
+  }
+
+  private publishRemoval(keys: string[]): void {
+    keys.forEach((key) => this.entries.delete(key));
+    if (!this.isClosed) this.options.onRemove?.();
   }
 
   /** Sets unparseable values aside and rewinds the cursor, so that the next pull restores them. */

@@ -6,6 +6,7 @@ import { readJson, type KeyValueStorage } from '@/lib/storage/deviceStorage';
 export class RecordTransaction {
   /** By storage key. */
   readonly changedEntries = new Map<string, RecordEntry>();
+  readonly removedKeys: string[] = [];
 
   constructor(
     private readonly storage: KeyValueStorage,
@@ -24,6 +25,11 @@ export class RecordTransaction {
   /** Stores `entry` as given, without queueing it. */
   putEntry(entry: RecordEntry): void {
     this.changedEntries.set(this.getKey(entry.kind, entry.record.id), entry);
+  }
+
+  /** Removes the entry from this device only. Takes effect at commit, after every other change. */
+  removeEntry(kind: RecordKind, id: string): void {
+    this.removedKeys.push(this.getKey(kind, id));
   }
 
   /**

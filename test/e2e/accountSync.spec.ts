@@ -127,6 +127,28 @@ test('a rejected write is listed and can be retried', async ({ page, server }) =
   expect(countStoredAnswers(server, account)).toBe(3);
 });
 
+test('a rejected write can be discarded, which restores the account’s version', async ({ page, server }) => {
+  const account = await createAccount(server);
+  await seedOpenAttempt(account, 'type', { answerCount: 2 });
+  await openSignedIn(page, account);
+  server.setFailure({ kind: 'status', status: 400, path: '/answers' });
+  await getButton(page, /^Resume/).click();
+  await expect(getRunnerPosition(page)).toHaveText('3 of 56');
+  await page.keyboard.press('1');
+  await expect(getRunnerPosition(page)).toHaveText('4 of 56');
+  await getButton(page, 'Save & exit').press('Enter');
+  await getButton(page, '1 unsent').click();
+
+  await getButton(page, /^Discard Answers/).click();
+  await expect(getText(page, /You’ll lose the answers that weren’t accepted/)).toBeVisible();
+  await auditScreen(page, 'sync-discard');
+  await pressDialogButton(page, 'Discard');
+
+  await expect(getText(page, 'Sync is on')).toBeVisible();
+  await page.goBack();
+  await expect(getText(page, /^2 of 56/)).toBeVisible();
+});
+
 test('a token that outlives a reinstall does not sign the app in', async ({ page, server }) => {
   const { token } = await createAccount(server);
   await page.addInitScript(([key, value]) => localStorage.setItem(key, value), [TOKEN_KEY, token]);

@@ -23,7 +23,7 @@ export const sync = {
     },
     rejected: {
       title: 'Some changes weren’t accepted',
-      detail: 'They are safe on this device, but not in your account yet.',
+      detail: 'They are safe on this device, but not in your account. Try again, or discard them.',
       action: 'Try again',
     },
     expired: {
@@ -41,6 +41,7 @@ export const sync = {
     title: 'Not in your account yet',
     waiting: 'Waiting',
     rejected: 'Not accepted',
+    name: '{{kind}}: {{title}}',
     deletedGoal: 'A goal you deleted',
     kinds: {
       attempts: 'Answers',
@@ -49,6 +50,22 @@ export const sync = {
       goals: 'Goal',
       checkIns: 'Check-ins',
       notes: 'Guide note',
+    },
+  },
+  discard: {
+    action: 'Discard',
+    actionLabel: 'Discard {{name}}',
+    title: 'Discard this change?',
+    message: '{{name}}\n\n{{loss}} Whatever is already in your account stays. This can’t be undone.',
+    cancel: 'Keep it',
+    losses: {
+      attempts: 'You’ll lose the answers that weren’t accepted, and any result made from them.',
+      results: 'You’ll lose this painting, but not the result.',
+      shortProgress: 'Shorts that weren’t accepted as read will show as unread.',
+      goals:
+        'You’ll lose your latest changes to this goal and any check-ins that weren’t accepted. A new goal is removed.',
+      checkIns: 'You’ll lose the check-ins that weren’t accepted.',
+      notes: 'You’ll lose your latest change to this note. A new note is removed.',
     },
   },
   upToDate: 'Everything is up to date',
