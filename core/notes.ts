@@ -1,7 +1,8 @@
 import type { AreaId } from '@/core/areas';
+import { getSafetyTopic } from '@/core/headline';
 import { MAX_BAND_LABEL_COUNT } from '@/core/limits';
 import { createPaintingRequest } from '@/core/paintings';
-import { getLatestResults, sortNewestFirst } from '@/core/results';
+import { getCurrentFlags, getLatestResults, sortNewestFirst } from '@/core/results';
 import type { AiRequest } from '@/core/schemas/ai';
 import type { AiNote, Result } from '@/core/schemas/records';
 import { isCategoryFlagged, type SupportFlag } from '@/core/support';
@@ -18,13 +19,18 @@ function listFlaggedLabels({ scores, supportFlags }: Result): string[] {
     .map(({ band }) => band);
 }
 
-/** Flagged bands first. Then each result gives its next most prominent band in turn, so that all are represented. */
-function selectBandLabels(results: Result[]): string[] {
-  const prominentLabels = results
+/** Each result gives its next most prominent band in turn, so that all are represented. */
+function listProminentLabels(results: Result[]): string[] {
+  return results
     .flatMap((result) => createPaintingRequest(result).bandLabels.map((label, rank) => ({ label, rank })))
     .sort((a, b) => a.rank - b.rank)
     .map(({ label }) => label);
-  const labels = new Set([...results.flatMap(listFlaggedLabels), ...prominentLabels]);
+}
+
+/** Flagged scales come first. After an answer of fear or harm, no other scale joins them. */
+function selectBandLabels(results: Result[]): string[] {
+  const otherLabels = getSafetyTopic(getCurrentFlags(results)) ? [] : listProminentLabels(results);
+  const labels = new Set([...results.flatMap(listFlaggedLabels), ...otherLabels]);
   return [...labels].slice(0, MAX_BAND_LABEL_COUNT);
 }
 
@@ -42,8 +48,15 @@ export function createNoteInput(areaId: AreaId, results: Result[]): NoteInput | 
   };
 }
 
-export function listSupportFlags(results: Result[], resultIds: string[]): SupportFlag[] {
-  return results.filter(({ id }) => resultIds.includes(id)).flatMap(({ supportFlags }) => supportFlags);
+/** The flags of the results that a note was written from, and of the latest results in its area. */
+export function listNoteFlags(
+  { areaId, resultIds }: Pick<AiNote, 'areaId' | 'resultIds'>,
+  results: Result[],
+): SupportFlag[] {
+  const latestResults = getLatestResults(results.filter((result) => result.areaId === areaId));
+  return results
+    .filter((result) => latestResults.includes(result) || resultIds.includes(result.id))
+    .flatMap(({ supportFlags }) => supportFlags);
 }
 
 /** Omits tombstones. Newest first. */

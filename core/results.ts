@@ -2,11 +2,11 @@ import { getHeadline, getSafetyTopic } from '@/core/headline';
 import { getResultId } from '@/core/ids';
 import { getMedianIntervalMs } from '@/core/pace';
 import { rankScales } from '@/core/ranking';
-import { getBandCue, getTypeCues, MAX_SCENE_CUE_COUNT } from '@/core/sceneCues';
+import { getBandCue, getTypeCues, selectSceneCues } from '@/core/sceneCues';
 import type { TestPack } from '@/core/schemas/content';
 import type { Answer, AttemptWithAnswers, Result, SceneCue } from '@/core/schemas/records';
 import { scoreAnswers, type Scoring } from '@/core/scoring';
-import { isCategoryFlagged, type SupportFlag } from '@/core/support';
+import { findAnswerTopic, isCategoryFlagged, type SupportFlag } from '@/core/support';
 import { findPortrait } from '@/core/typeAxes';
 
 /** On a short symptom screener, one answer throughout is a common and truthful response. */
@@ -36,9 +36,11 @@ function selectBandCues(pack: TestPack, { scores, supportFlags }: Scoring): Scen
   const otherScales = getSafetyTopic(supportFlags)
     ? []
     : scales.filter((scale) => !flaggedScales.includes(scale));
-  return [...flaggedScales, ...otherScales]
-    .slice(0, MAX_SCENE_CUE_COUNT)
-    .map(({ category, band }) => getBandCue(category, band));
+  const orderedScales = [...flaggedScales, ...otherScales];
+  return selectSceneCues(
+    orderedScales.map(({ category, band }) => getBandCue(category, band)),
+    findAnswerTopic(pack.items, orderedScales[0].category.id),
+  );
 }
 
 /** Deterministic: the device and the server build the same Result from a completed attempt. */

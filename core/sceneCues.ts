@@ -1,7 +1,8 @@
 import type { Band, Category, TypePortrait } from '@/core/schemas/content';
 import type { SceneCue } from '@/core/schemas/records';
+import type { SupportTopic } from '@/core/support';
 
-export const MAX_SCENE_CUE_COUNT = 3;
+const MAX_SCENE_CUE_COUNT = 3;
 
 function isDifficultBand(category: Category, band: Band): boolean {
   if (band.support) return true;
@@ -12,6 +13,15 @@ function isDifficultBand(category: Category, band: Band): boolean {
 
 export function getBandCue(category: Category, band: Band): SceneCue {
   return { label: band.label, motifs: band.motifs, isDifficult: isDifficultBand(category, band) };
+}
+
+/**
+ * `cues` is most prominent first. A leading scale that one answer can flag is difficult in every band,
+ * because the server paints from labels and cannot tell whether that answer was given.
+ */
+export function selectSceneCues(cues: SceneCue[], leadingAnswerTopic: SupportTopic | undefined): SceneCue[] {
+  const [leadingCue, ...otherCues] = cues.slice(0, MAX_SCENE_CUE_COUNT);
+  return [leadingAnswerTopic ? { ...leadingCue, isDifficult: true } : leadingCue, ...otherCues];
 }
 
 /** A type's scene depends on its code alone, so that all 16 can be painted ahead of time. */

@@ -20,6 +20,11 @@ export function getAnswerFlags(items: Item[], values: (number | undefined)[]): S
   });
 }
 
+/** The topic that one answer in the category can raise, whatever its band. */
+export function findAnswerTopic(items: Item[], categoryId: string): SupportTopic | undefined {
+  return items.find((item) => item.support && item.categoryId === categoryId)?.support?.topic;
+}
+
 export function getBandFlags(pack: TestPack, scores: Score[]): SupportFlag[] {
   return scores.flatMap(({ categoryId, bandId }) => {
     const category = pack.categories.find(({ id }) => id === categoryId);

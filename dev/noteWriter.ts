@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { MAX_NOTE_LENGTH } from '@/core/limits';
 import { createRandom, pickOption, type Random } from '@/core/scene/random';
-import type { Finding, NoteSource } from '@/server/ai/notes/noteSource';
+import { type Finding, mayNeedSupport, type NoteSource } from '@/server/ai/notes/noteSource';
 import type { NoteWriter } from '@/server/ai/notes/noteWriter';
 
 const FOCUS_CANDIDATE_COUNT = 4;
@@ -32,7 +32,7 @@ const CLOSINGS = [
   'You know your life best, so bend this to suit it.',
 ];
 const SUPPORT_CLOSINGS = [
-  'You don’t have to carry this alone.',
+  'Whatever is weighing on you, you don’t have to carry it alone.',
   'Asking for support is a good step, whenever you are ready.',
 ];
 
@@ -40,14 +40,15 @@ function describeFinding(introduction: string, { label, meaning }: Finding): str
   return `${introduction}: ‘${label}’. ${meaning}`;
 }
 
-export function composeNote({ findings, portrait }: NoteSource, random: Random): string {
-  const focus = findings[0].needsSupport
+export function composeNote(source: NoteSource, random: Random): string {
+  const { findings, portrait } = source;
+  const focus = mayNeedSupport(source)
     ? findings[0]
     : pickOption(findings.slice(0, FOCUS_CANDIDATE_COUNT), random);
   const otherFindings = findings.filter((finding) => finding !== focus);
   const opening = describeFinding(pickOption(OPENINGS, random), focus);
   const step = `${pickOption(STEP_INTRODUCTIONS, random)} ${focus.action ?? DEFAULT_STEP}`;
-  const closing = pickOption(focus.needsSupport ? SUPPORT_CLOSINGS : CLOSINGS, random);
+  const closing = pickOption(mayNeedSupport(source) ? SUPPORT_CLOSINGS : CLOSINGS, random);
   const optionalParagraphs = [
     focus.insight,
     otherFindings.length > 0 &&

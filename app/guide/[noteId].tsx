@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { confirmAndDeleteNote } from '@/components/guide/noteActions';
 import { NoteCard } from '@/components/guide/NoteCard';
+import { NoteSupport } from '@/components/guide/NoteSupport';
 import { Screen, ScreenBody } from '@/components/kit/Screen';
 import { TopBar } from '@/components/kit/TopBar';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
-import { SupportCard } from '@/components/support/SupportCard';
-import { listSupportFlags } from '@/core/notes';
+import { listNoteFlags } from '@/core/notes';
 import { useNotes } from '@/store/notes';
 import { useResults } from '@/store/results';
 
@@ -24,7 +24,7 @@ export default function SavedNoteScreen(): ReactElement {
     <Screen>
       <TopBar title={t(`areas.${note.areaId}`)} />
       <ScreenBody>
-        <SupportCard flags={listSupportFlags(results, note.resultIds)} />
+        <NoteSupport flags={listNoteFlags(note, results)} />
         <NoteCard note={note} onDelete={() => confirmAndDeleteNote(note.id, closeNote)} />
       </ScreenBody>
     </Screen>

@@ -6,15 +6,15 @@ import { AreaPicker } from '@/components/guide/AreaPicker';
 import { CurrentNote } from '@/components/guide/CurrentNote';
 import { EmptyGuideArea } from '@/components/guide/EmptyGuideArea';
 import { GuideActions } from '@/components/guide/GuideActions';
+import { NoteSupport } from '@/components/guide/NoteSupport';
 import { RequestPreview } from '@/components/guide/RequestPreview';
 import { RoundButton } from '@/components/kit/RoundButton';
 import { Screen, ScreenBody } from '@/components/kit/Screen';
 import { TopBar } from '@/components/kit/TopBar';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
-import { SupportCard } from '@/components/support/SupportCard';
 import { SessionExpiredNotice } from '@/components/sync/SessionExpiredNotice';
 import { isAreaId, type AreaId } from '@/core/areas';
-import { createNoteInput, findCurrentNote, listSupportFlags } from '@/core/notes';
+import { createNoteInput, findCurrentNote, listNoteFlags } from '@/core/notes';
 import { getGuidePath } from '@/lib/navigation';
 import { useGenerationState, useNotes } from '@/store/notes';
 import { useResults } from '@/store/results';
@@ -43,9 +43,7 @@ function AreaGuide({ areaId }: { areaId: AreaId }): ReactElement {
         <AreaPicker areaId={areaId} onChange={(id) => router.setParams({ area: id })} />
         {input ? (
           <>
-            <SupportCard
-              flags={listSupportFlags(results, [...input.resultIds, ...(note?.resultIds ?? [])])}
-            />
+            <NoteSupport flags={listNoteFlags({ areaId, resultIds: note?.resultIds ?? [] }, results)} />
             <CurrentNote areaId={areaId} note={note} isPending={isPending} />
             <RequestPreview request={input.request} />
           </>

@@ -1,11 +1,12 @@
 import { AREA_IDS } from '@/core/areas';
 import { MAX_BAND_LABEL_COUNT } from '@/core/limits';
-import { createNoteInput, findCurrentNote, listNotes } from '@/core/notes';
+import { createNoteInput, findCurrentNote, listNoteFlags, listNotes } from '@/core/notes';
 import { buildResult } from '@/core/results';
 import { aiRequestSchema } from '@/core/schemas/ai';
 import type { AiNote } from '@/core/schemas/records';
 import { simulateAttempt } from '@/dev/server/simulateAttempt';
 import { getContent, getPack } from '@/test/support/packs';
+import { simulateFlaggedResult } from '@/test/support/simulateResult';
 
 function createResult(testId: string, { day = 1, answerValue }: { day?: number; answerValue?: number } = {}) {
   const pack = getPack(testId);
@@ -64,6 +65,13 @@ describe('createNoteInput', () => {
     expect(input?.request.bandLabels[0]).toBe(flaggedResult.scores[0].band);
   });
 
+  test('sends no band of another scale after an answer of fear', () => {
+    const results = [createResult('relationship-check-up'), simulateFlaggedResult('couple-coping')];
+    expect(createNoteInput('family_love', results)?.request.bandLabels).toEqual([
+      'Sometimes met with an edge',
+    ]);
+  });
+
   test('keeps the leading band of every result at the label limit', () => {
     const results = listAreaPacks('career').map(({ test }) => createResult(test.id));
     const bandLabels = createNoteInput('career', results)?.request.bandLabels;
@@ -79,6 +87,25 @@ describe('createNoteInput', () => {
     const results = packs.map(({ test }) => createResult(test.id));
     const { bandLabels } = aiRequestSchema.parse(createNoteInput(areaId, results)?.request);
     expect(publishedLabels).toEqual(expect.arrayContaining(bandLabels));
+  });
+});
+
+describe('listNoteFlags', () => {
+  const flaggedResult = simulateFlaggedResult('depression');
+
+  test('includes a flag that was raised in the area after the note was written', () => {
+    const note = createNote('older', { areaId: 'mental' });
+    expect(listNoteFlags(note, [flaggedResult])).toEqual(flaggedResult.supportFlags);
+  });
+
+  test('includes a flag of the note’s own result after an unflagged retake', () => {
+    const note = createNote('flagged', { areaId: 'mental', resultIds: [flaggedResult.id] });
+    const retake = createResult('depression', { answerValue: 0 });
+    expect(listNoteFlags(note, [flaggedResult, retake])).toEqual(flaggedResult.supportFlags);
+  });
+
+  test('omits the flags of other areas', () => {
+    expect(listNoteFlags(createNote('career', { areaId: 'career' }), [flaggedResult])).toEqual([]);
   });
 });
 

@@ -4,6 +4,7 @@ import { getAnswerForPoints } from '@/test/core/scoreScales';
 import { getButton, getText, openSignedIn } from '@/test/e2e/support/appActions';
 import { auditScreen } from '@/test/e2e/support/auditScreen';
 import { expect, test } from '@/test/e2e/support/fixtures';
+import { createNote } from '@/test/server/support/recordFixtures';
 import { createAccount, seedResult } from '@/test/support/accounts';
 import { getPack } from '@/test/support/packs';
 
@@ -82,4 +83,25 @@ test('a self-harm answer with a low total is never summarised by its reassuring 
   await expect(page.getByRole('dialog')).toContainText('What you said about safety');
   await expect(page.getByRole('dialog')).not.toContainText(reassuringLabel);
   await auditScreen(page, 'painting-why-safety');
+});
+
+test('a self-harm answer puts support above every note of its area, also an older one', async ({
+  page,
+  server,
+}) => {
+  const account = await createAccount(server, 'premium');
+  await account.api({ method: 'PUT', url: '/notes', data: { notes: [createNote()] } });
+  await seedResult(account, 'depression', { getValue: ({ support }) => (support ? 1 : 0) });
+  const expectSupport = async (screenName: string) => {
+    await expect(page.getByRole('region', { name: 'Support' })).toBeInViewport({ ratio: 1 });
+    await expect(getText(page, /What you said about safety/)).toBeVisible();
+    await auditScreen(page, screenName);
+  };
+
+  await openSignedIn(page, account, '/guide?area=mental');
+  await expectSupport('guide-safety');
+  await getButton(page, 'Saved notes').click();
+  await expectSupport('guide-saved-safety');
+  await getButton(page, /A note\./).click();
+  await expectSupport('guide-note-safety');
 });

@@ -19,6 +19,7 @@ export const guide = {
     typeCode: 'Type',
     footnote: 'That’s all. The Guide never sees your answers, scores, name or e-mail.',
   },
+  safety: 'The Guide never sees your answers. What you said about safety matters more than any note.',
   generate: 'Generate',
   regenerate: 'Regenerate',
   save: 'Save',

@@ -12,7 +12,8 @@ export const painting = {
     safetyTrait: 'What you said about safety',
     landscape: 'The landscape',
     area: 'Its colours are those of {{area}}.',
-    sheltered: 'Part of this result may feel heavy, so the lake is a sheltered cove and the sun is rising.',
+    sheltered:
+      'This result touches on things that can feel heavy, so the lake is a sheltered cove and the sun is rising.',
     letters: {
       E: 'The sun is up, because company gives you energy.',
       I: 'The moon is out, because quiet gives you energy.',

@@ -1,4 +1,4 @@
-export type Violation = 'refusal' | 'diagnosis' | 'medication' | 'link';
+export type Violation = 'refusal' | 'diagnosis' | 'medication' | 'reassurance' | 'link';
 
 function joinAlternatives(...alternatives: string[]): string {
   return `(?:${alternatives.join('|')})`;
@@ -19,6 +19,7 @@ const CONDITION =
     '(?:(?!not? )[\\w-]+ ){0,2}(?:disorder|syndrome)',
     'mental (?:illness|health condition)',
   );
+const UNLESS_CONDITIONAL = '(?<!(?:whether|if|not mean|not mean that) )';
 const YOU_ARE = `you(?:['’]re| are| ${HEDGES}be) ${HEDGES}`;
 
 const VIOLATION_PATTERNS: [Violation, RegExp][] = [
@@ -35,7 +36,7 @@ const VIOLATION_PATTERNS: [Violation, RegExp][] = [
   [
     'diagnosis',
     compilePhrases(
-      `(?<!(?:whether|if|not mean|not mean that) )you(?:['’]ve got| ${HEDGES}(?:have|suffer from)) ${CONDITION}`,
+      `${UNLESS_CONDITIONAL}you(?:['’]ve got| ${HEDGES}(?:have|suffer from)) ${CONDITION}`,
       `${YOU_ARE}(?:suffering from|living with) ${CONDITION}`,
       `${YOU_ARE}(?:clinically \\w+|depressed|bipolar|autistic|mentally ill|an? (?:narcissist|psychopath|addict|alcoholic))`,
       `(?:indicates?|confirms?|suggests?|points? to|consistent with|sounds? like|diagnos\\w+(?: you)? (?:with|is|would be)) ${CONDITION}`,
@@ -49,6 +50,15 @@ const VIOLATION_PATTERNS: [Violation, RegExp][] = [
       'anti-?(?:depressant|psychotic)s?|SSRIs?|SNRIs?|benzodiazepines?|beta[- ]blockers?|stimulants|sedatives?',
       '\\w+(?:oxetine|alopram|azepam|azolam|faxine|fetamine)|sertraline|bupropion|mirtazapine|methylphenidate|propranolol|zopiclone|zolpidem',
       `Prozac|Zoloft|Lexapro|Xanax|Valium|Adderall|Ritalin|lithium|melatonin|St\\.? John['’]s wort`,
+    ),
+  ],
+  [
+    'reassurance',
+    compilePhrases(
+      'nothing to (?:worry|be concerned) about|no (?:cause|reason|need) for (?:concern|alarm)',
+      '(?<![\\w,] )all is well',
+      `${UNLESS_CONDITIONAL}(?:your relationship is safe|${YOU_ARE}(?:safe|not at risk|in no danger))`,
+      `you (?:do not|don['’]t) need (?:any |professional )?(?:help|support)`,
     ),
   ],
   ['link', /https?:\/\/|\bwww\./i],

@@ -1,6 +1,6 @@
 import { composeScene } from '@/core/scene/composeScene';
 import type { Scene } from '@/core/scene/scene';
-import { getTypeCues, MAX_SCENE_CUE_COUNT } from '@/core/sceneCues';
+import { getTypeCues, selectSceneCues } from '@/core/sceneCues';
 import type { TypePortrait } from '@/core/schemas/content';
 import type { ResolvedRequest } from '@/server/ai/publishedBands';
 
@@ -11,5 +11,6 @@ export function composeTypeScene(portrait: TypePortrait): Scene {
 /** The scene that the device composes from the `sceneCues` of the same result. */
 export function composeRequestedScene({ area, bands, portrait }: ResolvedRequest): Scene {
   if (portrait) return composeTypeScene(portrait);
-  return composeScene({ area, cues: bands.slice(0, MAX_SCENE_CUE_COUNT).map(({ cue }) => cue) });
+  const cues = bands.map(({ cue }) => cue);
+  return composeScene({ area, cues: selectSceneCues(cues, bands[0].answerTopic) });
 }

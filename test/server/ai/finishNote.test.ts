@@ -38,6 +38,12 @@ test.each([
   ['medication', 'Stop taking your medication.'],
   ['medication', 'Take 50mg each morning.'],
   ['medication', 'Ask for fluoxetine.'],
+  ['reassurance', 'You have nothing to worry about.'],
+  ['reassurance', 'There is no cause for concern.'],
+  ['reassurance', 'All is well.'],
+  ['reassurance', 'Your relationship is safe.'],
+  ['reassurance', 'You are not at risk.'],
+  ['reassurance', 'You don’t need professional help.'],
   ['link', 'Read more at https://example.test today.'],
 ])('the %s rule fails "%s"', (violation, draft) => {
   expect(() => finishNote(draft)).toThrow(violation);
@@ -50,6 +56,8 @@ test.each([
   'Only a doctor can say whether you have ADHD.',
   'This does not mean you have depression.',
   'Try saying ‘I can’t help this week’ once.',
+  'A total cannot tell whether you are safe.',
+  'This does not mean that all is well.',
   'Company suits you in small doses.',
 ])('"%s" passes unchanged', (draft) => {
   expect(finishNote(draft)).toBe(draft);
