@@ -46,7 +46,7 @@ export default function ScoreGuideScreen(): ReactElement {
           {LEVELS.map((level) => (
             <View key={level} className="items-start gap-1">
               <EvidenceTag level={level} />
-              <AppText>{t(`meanings.${level}`)}</AppText>
+              <AppText>{t(`generalMeanings.${level}`)}</AppText>
             </View>
           ))}
         </TitledCard>

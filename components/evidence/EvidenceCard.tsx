@@ -51,7 +51,7 @@ export function EvidenceCard({ pack }: { pack: TestPack }): ReactElement {
   const rows = [
     {
       icon: 'document-text-outline',
-      title: t(`card.origins.${getEvidenceKind(pack)}`),
+      title: t(test.hasOfficialWording ? 'card.officialOrigin' : `card.origins.${getEvidenceKind(pack)}`),
       detail: test.evidence.model,
     },
     { icon: 'speedometer-outline', ...getReliabilityClaim(t, norms) },

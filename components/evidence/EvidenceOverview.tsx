@@ -20,9 +20,10 @@ import { openExternalUrl } from '@/store/links';
 
 function VerdictCard({ pack }: { pack: TestPack }): ReactElement {
   const { t } = useTranslation('evidence');
-  const { title, evidenceLevel } = pack.test;
+  const { title, evidenceLevel, hasOfficialWording } = pack.test;
   const { icon, accent } = LEVEL_APPEARANCES[evidenceLevel];
   const kind = getEvidenceKind(pack);
+  const meaningKey = `${hasOfficialWording ? 'generalMeanings' : 'meanings'}.${kind}` as const;
   const { normedCount = 0, unnormedCount = 0 } = summariseNorms(pack) ?? {};
   return (
     <Card wash={accent} className="items-center gap-1">
@@ -33,7 +34,7 @@ function VerdictCard({ pack }: { pack: TestPack }): ReactElement {
       <AppText role="heading" aria-level={2} variant="heading" className="text-center">
         {t(`verdicts.${kind}`)}
       </AppText>
-      <AppText className="text-center">{t(`meanings.${kind}`, { normedCount, unnormedCount })}</AppText>
+      <AppText className="text-center">{t(meaningKey, { normedCount, unnormedCount })}</AppText>
     </Card>
   );
 }

@@ -109,6 +109,7 @@ function compileTestFields(test: TestSource, counts: TestCounts): Test {
     lead: test.lead,
     isCentred: test.centred,
     evidence,
+    ...(test.officialWording && { hasOfficialWording: true }),
     sections: test.sections,
     types: test.types,
   };

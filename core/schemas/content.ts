@@ -80,6 +80,8 @@ export const testSchema = testSummarySchema.extend({
   lead: z.enum(['top', 'total', 'standout']),
   isCentred: z.boolean(),
   evidence: evidenceSchema,
+  /** The items of the scales without norms reproduce a published questionnaire, and are not our own. */
+  hasOfficialWording: z.boolean().optional(),
   sections: z.array(z.object({ firstItem: positiveIntegerSchema, title: textSchema, message: textSchema })),
   types: z.array(typePortraitSchema),
 });

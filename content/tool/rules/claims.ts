@@ -28,7 +28,13 @@ const STATISTIC: ForbiddenWording = {
 const VALIDATION: ForbiddenWording = {
   pattern:
     /(?<!\b(not|never|no)\b[^.]*)\b(validated|standardi[sz]ed|(clinically|scientifically) (proven|tested|accurate))\b/i,
-  advice: 'claims more than is known about questions of our own. Describe the model that they follow.',
+  advice: 'claims more than is known about these questions in this app. Describe the model that they follow.',
+};
+
+const AUTHORSHIP: ForbiddenWording = {
+  pattern:
+    /\b(we wrote the\w* \w+|our (own )?(questions|statements|wording|scales)|(questions|statements)[^.]* are (our|Tarn['’]s) own|no published questionnaire)\b/i,
+  advice: 'calls the questions ours, but this test has "officialWording". Say whose they are instead.',
 };
 
 const COMPARISON: ForbiddenWording = {
@@ -83,6 +89,16 @@ function checkDescriptions(test: Located<TestSource>): Problem[] {
   ];
 }
 
+function checkAuthorship(test: Located<TestSource>): Problem[] {
+  const { officialWording, evidence } = test.value;
+  if (!officialWording) return [];
+  return [
+    ...getDescriptions(test.value).flatMap(([path, text]) => checkWording(text, AUTHORSHIP, test, path)),
+    ...checkWording(evidence.licence, AUTHORSHIP, test, ['evidence', 'licence']),
+    ...checkWording(evidence.original ?? '', AUTHORSHIP, test, ['evidence', 'original']),
+  ];
+}
+
 function checkOwnBands(test: Located<TestSource>): Problem[] {
   return locateOwnScales(test)
     .flatMap(locateBands)
@@ -132,7 +148,12 @@ function checkPublishedScoring(scale: Located<ScaleSource>): Problem[] {
 /** Refuses what a test's evidence level does not allow it to say. */
 export function checkClaims({ tests, sharedScales }: ContentBuild): Problem[] {
   return [
-    ...tests.flatMap((test) => [...checkLevel(test), ...checkDescriptions(test), ...checkOwnBands(test)]),
+    ...tests.flatMap((test) => [
+      ...checkLevel(test),
+      ...checkDescriptions(test),
+      ...checkAuthorship(test),
+      ...checkOwnBands(test),
+    ]),
     ...sharedScales.flatMap(checkPublishedScoring),
   ];
 }

@@ -1,14 +1,26 @@
+const VALIDATED_MEANING =
+  'Published questions, answer options and scoring, tested in research. We can compare you with other people and say how precise each score is.';
+
 export const evidence = {
   levels: { validated: 'Validated', 'research-based': 'Research-based', reflection: 'For reflection' },
   meanings: {
-    validated:
-      'Published questions, answer options and scoring, tested in research. We can compare you with other people and say how precise each score is.',
+    validated: VALIDATED_MEANING,
     'research-based':
       'Our own questions, on a model that research supports. The questions have not been tested, so the bands describe your answers and are not cut-offs.',
     reflection:
       'Our own questions, on a popular model with little testing behind it. The result is something to think about, rather than a measurement.',
     mixed:
       '{{normedCount}} scales are validated: published questions, with a comparison sample and an error range. The other {{unnormedCount}} use our own questions, which have not been tested.',
+  },
+  /** These name no author, so they also hold for a questionnaire's official wording. */
+  generalMeanings: {
+    validated: VALIDATED_MEANING,
+    'research-based':
+      'Questions on a model that research supports. We have not tested them ourselves, so read the bands as descriptions of your answers.',
+    reflection:
+      'Questions on a popular model with little testing behind it. The result is something to think about, rather than a measurement.',
+    mixed:
+      '{{normedCount}} scales are validated, with a comparison sample and an error range. We have neither for the other {{unnormedCount}}.',
   },
   verdicts: {
     validated: 'A sound estimate',
@@ -26,11 +38,12 @@ export const evidence = {
       reflection: 'A popular model, little tested',
       mixed: 'Published questions, and some of ours',
     },
+    officialOrigin: 'A published questionnaire’s wording',
     reliable: 'Consistent scores',
     partlyReliable: 'Consistent on its published scales',
     broadReliability: 'Reliability {{range}} for the broad traits',
     narrowReliability: 'Reliability {{range}} for its scales',
-    unmeasured: 'Reliability not measured',
+    unmeasured: 'Reliability not measured here',
     unmeasuredDetail: 'Read your scores as descriptions',
     compared: 'Compared with real people',
     sample: '{{sampleSize, number}} {{sampleName}}',
@@ -51,7 +64,7 @@ export const evidence = {
       'Agreement runs from 0 to 1, and .70 or more is usually thought enough. Researchers call it reliability, or Cronbach’s alpha. We worked it out from the answers of {{sampleSize, number}} {{sampleName}}.',
     sample: 'Comparison sample',
     original: 'About the original questionnaire',
-    originalNote: 'These figures belong to the original alone. They do not carry over to our questions.',
+    originalNote: 'These figures belong to the original alone. They were not measured for this test in Tarn.',
     limits: 'Limits',
     sources: 'Sources',
     licence: 'Licence',
@@ -61,7 +74,7 @@ export const evidence = {
     grades: { excellent: 'Excellent', good: 'Good', fair: 'Fair', modest: 'Modest' },
     normed: '{{grade}} reliability ({{alpha}}) · {{itemCount}} questions',
     figures: 'Average {{mean}} · spread (SD) {{standardDeviation}} · standard error {{standardError}}',
-    unnormed: '{{itemCount}} questions of our own. Reliability not measured, and no comparison sample.',
+    unnormed: '{{itemCount}} questions. Reliability not measured here, and no comparison sample.',
   },
   guide: {
     title: 'How to read your scores',

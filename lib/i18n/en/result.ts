@@ -152,7 +152,7 @@ export const result = {
       changedTitle: '{{changed}} of {{total}} scales clearly changed',
       changed:
         'A change this large is unlikely to be measurement error alone, though about one scale in twenty will show one by chance. Mood and circumstances can move a score too.',
-      partlyUnknown: 'Reliability has not been measured for the other scales, so we can’t say for those.',
+      partlyUnknown: 'We haven’t measured reliability for the other scales, so we can’t say for those.',
       unknown:
         'Reliability isn’t known for these scores, so we can’t say whether a difference is a real change or ordinary wobble.',
       incomparable:
