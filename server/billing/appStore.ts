@@ -57,7 +57,6 @@ async function getEntitledUntilMs(
   { status, signedRenewalInfo }: LastTransactionsItem,
   transaction: JWSTransactionDecodedPayload,
 ): Promise<number | undefined> {
-  if (transaction.revocationDate !== undefined) return undefined;
   if (status === Status.ACTIVE) return transaction.expiresDate;
   if (status !== Status.BILLING_GRACE_PERIOD || !signedRenewalInfo) return undefined;
   return (await verifier.verifyAndDecodeRenewalInfo(signedRenewalInfo)).gracePeriodExpiresDate;
@@ -75,10 +74,12 @@ async function fetchSubscription(
     throw new Error('the App Store response omits the requested subscription');
   const transaction = await client.verifier.verifyAndDecodeTransaction(latest.signedTransactionInfo);
   const purchaseId = `${client.environment}:${originalTransactionId}`;
+  const isRevoked = latest.status === Status.REVOKED || transaction.revocationDate !== undefined;
   return {
     purchaseId,
     lookupKey: purchaseId,
-    entitledUntilMs: await getEntitledUntilMs(client, latest, transaction),
+    entitledUntilMs: isRevoked ? undefined : await getEntitledUntilMs(client, latest, transaction),
+    isRevoked,
     buyerId: transaction.appAccountToken,
   };
 }

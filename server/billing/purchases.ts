@@ -8,6 +8,8 @@ import { HOUR_MS, MINUTE_MS } from '@/server/durations';
 
 const CHECK_INTERVAL_MS = HOUR_MS;
 const RETRY_INTERVAL_MS = MINUTE_MS;
+/** How many tests can be unlocked by attempts that arrive after a paid period has ended. */
+const LATE_UNLOCK_LIMIT = 5;
 
 export interface StoredPurchase {
   store: StoreName;
@@ -43,6 +45,16 @@ export function getPremiumEndMs(database: Database, userId: string): number | un
   return row?.endMs ?? undefined;
 }
 
+/** Counts one late unlock against the purchase that ended at `premiumEndMs`. False if it allows no more. */
+export function claimLateUnlock(database: Database, userId: string, premiumEndMs: number): boolean {
+  const { changes } = getStatement(
+    database,
+    `UPDATE purchases SET late_unlock_count = late_unlock_count + 1
+     WHERE user_id = ? AND expires_at_ms = ? AND NOT is_revoked AND late_unlock_count < ?`,
+  ).run(userId, premiumEndMs, LATE_UNLOCK_LIMIT);
+  return changes > 0;
+}
+
 export function getStoredEntitlement(database: Database, userId: string): Entitlement {
   const endMs = getPremiumEndMs(database, userId);
   if (endMs === undefined || endMs <= Date.now()) return { isPremium: false };
@@ -61,9 +73,12 @@ export function findPurchaseOwner(database: Database, subscription: CheckedSubsc
   return row?.ownerId ?? undefined;
 }
 
-/** A subscription that no longer entitles ends at the time of the check. An older check is ignored. */
+/**
+ * A subscription that stops entitling within its paid period counts as revoked, and ends at the time of the
+ * check. An older check is ignored.
+ */
 export function savePurchase(database: Database, userId: string, subscription: CheckedSubscription): void {
-  const { store, purchaseId, lookupKey, checkedAtMs, entitledUntilMs = 0 } = subscription;
+  const { store, purchaseId, lookupKey, checkedAtMs, entitledUntilMs = 0, isRevoked = false } = subscription;
   const isEntitled = entitledUntilMs > checkedAtMs;
   getStatement(
     database,
@@ -76,6 +91,8 @@ export function savePurchase(database: Database, userId: string, subscription: C
        lookup_key = :lookupKey,
        replaced_purchase_id = coalesce(:replacedPurchaseId, replaced_purchase_id),
        expires_at_ms = coalesce(:expiresAtMs, min(expires_at_ms, :checkedAtMs)),
+       is_revoked = NOT :isEntitled AND (is_revoked OR :isRevoked OR coalesce(expires_at_ms, 0) > :checkedAtMs),
+       late_unlock_count = iif(:isEntitled, 0, late_unlock_count),
        checked_at_ms = :checkedAtMs,
        next_check_at_ms = :nextCheckAtMs
      WHERE checked_at_ms <= :checkedAtMs`,
@@ -84,6 +101,8 @@ export function savePurchase(database: Database, userId: string, subscription: C
     purchaseId,
     userId,
     lookupKey,
+    isEntitled: Number(isEntitled),
+    isRevoked: Number(isRevoked),
     // An unpaid plan change leaves the earlier purchase in force.
     replacedPurchaseId: isEntitled ? subscription.replacedPurchaseId : null,
     expiresAtMs: isEntitled ? entitledUntilMs : null,

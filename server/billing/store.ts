@@ -11,6 +11,8 @@ export interface Subscription {
   lookupKey: string;
   /** Includes any grace period. Absent when the subscription is expired, refunded, paused or unpaid. */
   entitledUntilMs?: number;
+  /** True after a refund. Google Play reports a refund only as an early expiry. */
+  isRevoked?: boolean;
   /** The user id that the app attached to the purchase. */
   buyerId?: string;
   /** The purchase that this one superseded in a plan change. */

@@ -1,9 +1,9 @@
 import type { Database } from 'better-sqlite3';
 
 import { ATTEMPT_LIFETIME_DAYS } from '@/core/attempts';
-import type { TestPack } from '@/core/schemas/content';
+import type { Test, TestPack } from '@/core/schemas/content';
 import type { Attempt, Owned } from '@/core/schemas/records';
-import { getPremiumEndMs } from '@/server/billing/purchases';
+import { claimLateUnlock, getPremiumEndMs } from '@/server/billing/purchases';
 import { findPackVersion } from '@/server/content/publishedContent';
 import { getStatement } from '@/server/database/statements';
 import { DAY_MS } from '@/server/durations';
@@ -57,15 +57,16 @@ export function getAttemptPack(database: Database, { testId, testVersion }: Atte
 }
 
 /**
- * True also when an attempt that was started offline arrives after premium has ended. The client chooses
- * `startedAt`, so it is clamped to the times at which an unexpired attempt can have started.
+ * Whether a new attempt keeps its pack downloadable after premium ends. One that was started offline can
+ * arrive after that. The client chooses `startedAt`, so such an attempt also uses up a late unlock.
  */
-function isBegunUnderPremium(database: Database, userId: string, attempt: Attempt): boolean {
+function claimPackAccess(database: Database, userId: string, test: Test, startedAt: string): boolean {
   const premiumEndMs = getPremiumEndMs(database, userId);
-  const nowMs = Date.now();
-  const earliestStartMs = nowMs - ATTEMPT_LIFETIME_DAYS * DAY_MS;
-  const startMs = Math.min(Math.max(Date.parse(attempt.startedAt), earliestStartMs), nowMs);
-  return premiumEndMs !== undefined && startMs < premiumEndMs;
+  if (premiumEndMs === undefined) return false;
+  if (Date.now() < premiumEndMs) return true;
+  const startMs = Math.max(Date.parse(startedAt), Date.now() - ATTEMPT_LIFETIME_DAYS * DAY_MS);
+  const isLocked = test.isPremium && !listBegunTestIds(database, userId).includes(test.id);
+  return isLocked && startMs < premiumEndMs && claimLateUnlock(database, userId, premiumEndMs);
 }
 
 function insertOpenAttempt(database: Database, userId: string, attempt: Attempt): StoredAttempt {
@@ -82,7 +83,7 @@ function insertOpenAttempt(database: Database, userId: string, attempt: Attempt)
     testVersion: test.version,
     status: attempt.status === 'abandoned' ? 'abandoned' : 'in_progress',
     startedAt: attempt.startedAt,
-    isBegunUnderPremium: Number(isBegunUnderPremium(database, userId, attempt)),
+    isBegunUnderPremium: Number(claimPackAccess(database, userId, test, attempt.startedAt)),
     stamp: attempt.stamp,
     sequence: allocateSequence(database, userId),
   });

@@ -65,6 +65,14 @@ function createBatchHandlers<Field extends string, Entry>(
   });
 }
 
+/** A new attempt records whether it was begun under premium, so the stored purchases must be current. */
+function createPurchaseRefresher({ billing }: AppContext): RequestHandler {
+  return async (request, _response, next) => {
+    await billing.refreshDuePurchases(requireUserId(request));
+    next();
+  };
+}
+
 function addAttemptRoutes(router: Router, context: AppContext): void {
   const { database } = context;
   router.put(
@@ -75,6 +83,7 @@ function addAttemptRoutes(router: Router, context: AppContext): void {
   );
   router.put(
     '/attempts/:id',
+    createPurchaseRefresher(context),
     createWriteHandlers(context, attemptSchema, (userId, attempt, { id }) => {
       if (attempt.id !== id) throw new ApiError('invalid_request', 'must equal the id in the path', 'id');
       saveAttempt(database, userId, attempt);
@@ -83,6 +92,7 @@ function addAttemptRoutes(router: Router, context: AppContext): void {
   );
   router.post(
     '/results',
+    createPurchaseRefresher(context),
     createWriteHandlers(context, attemptWithAnswersSchema, (userId, completion) => {
       const result = completeAttempt(database, userId, completion);
       assertWithinRowLimit(database, userId, 'attempts');
@@ -114,6 +124,7 @@ function addBatchRoutes(router: Router, context: AppContext): void {
   );
   router.post(
     '/guest/merge',
+    createPurchaseRefresher(context),
     createBatchHandlers(context, guestMergeSchema, 'attempts', mergeGuestAttempt, 'attempts'),
   );
 }

@@ -12,8 +12,8 @@ import { DAY_MS } from '@/server/durations';
 import type { RegisteredClient } from '@/test/server/support/apiClient';
 import { createCertificateChain, generateSigningKeys } from '@/test/server/support/appleCertificates';
 import { expectError } from '@/test/server/support/expectError';
-import { type Api, closeAfterTest, startApi } from '@/test/server/support/lifecycle';
-import { buyPremium } from '@/test/server/support/recordFixtures';
+import { advanceClock, type Api, closeAfterTest, startApi } from '@/test/server/support/lifecycle';
+import { putAttempt, buyPremium } from '@/test/server/support/recordFixtures';
 import { startLocalServer } from '@/test/support/localServer';
 
 const chain = createCertificateChain();
@@ -115,6 +115,15 @@ test('a refund ends premium', async () => {
   await postTransaction();
   storeState.transaction = { revocationDate: Date.now() };
   expect((await user.get('/entitlement')).body).toEqual({ isPremium: false });
+});
+
+test('a refund that is noticed after the paid period lets no late attempt unlock a pack', async () => {
+  const { expiresAt } = (await postTransaction()).body;
+  const expiresAtMs = Date.parse(expiresAt);
+  storeState.transaction = { revocationDate: Date.now() };
+  advanceClock(expiresAtMs - Date.now() + DAY_MS);
+  await putAttempt(user, { testId: 'premium', startedAt: toDateTime(expiresAtMs - DAY_MS) });
+  expectError(await user.get('/content/packs/premium'), 'premium_required');
 });
 
 test('a transaction signed under another root certificate is refused', async () => {
