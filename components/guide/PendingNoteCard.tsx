@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { GuideCard } from '@/components/guide/GuideCard';
 import { DetailRow } from '@/components/kit/DetailRow';
+import { LiveRegion } from '@/components/kit/LiveRegion';
 import { useAccent } from '@/components/kit/theme';
 import type { AreaId } from '@/core/areas';
 
@@ -14,9 +15,9 @@ export function PendingNoteCard({ areaId }: { areaId: AreaId }): ReactElement {
   const { wash } = useAccent(areaId);
   return (
     <GuideCard areaId={areaId}>
-      <View role="status" aria-live="polite">
+      <LiveRegion announcement={t('pending.title')} isAnnouncedOnMount>
         <DetailRow title={t('pending.title')} detail={t('pending.message')} />
-      </View>
+      </LiveRegion>
       {PLACEHOLDER_LINE_WIDTHS.map((width) => (
         <View key={width} className="h-3 rounded-full" style={{ width, backgroundColor: wash }} />
       ))}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { LiveRegion } from '@/components/kit/LiveRegion';
 import { RoundButton } from '@/components/kit/RoundButton';
 import { StatusBarScrim } from '@/components/kit/StatusBarScrim';
 import { PictureChip, PictureChipButton } from '@/components/painting/PictureChip';
@@ -11,26 +12,25 @@ import type { Result } from '@/core/schemas/records';
 import { goBack } from '@/lib/navigation';
 import { usePaintingRequest } from '@/store/paintings';
 
+const STATUS_LABEL_KEYS = {
+  pending: 'status.pending',
+  offline: 'status.offline',
+  failed: 'common:generationFailed',
+} as const;
+
 function PaintingStatus({ result }: { result: Result }): ReactElement | null {
   const { t } = useTranslation(['painting', 'common']);
   const { status, retry } = usePaintingRequest(result);
-  switch (status) {
-    case 'ready':
-      return null;
-    case 'pending':
-      return <PictureChip label={t('status.pending')} accent={result.areaId} />;
-    case 'offline':
-      return <PictureChip label={t('status.offline')} icon="cloud-offline" accent="neutral" />;
-    case 'failed':
-      return (
-        <PictureChipButton
-          label={t('common:generationFailed')}
-          icon="refresh"
-          accent="action"
-          onPress={retry}
-        />
-      );
-  }
+  const label = status === 'ready' ? '' : t(STATUS_LABEL_KEYS[status]);
+  return (
+    <LiveRegion announcement={label} className="min-h-touch flex-1 items-center justify-center">
+      {status === 'pending' && <PictureChip label={label} accent={result.areaId} />}
+      {status === 'offline' && <PictureChip label={label} icon="cloud-offline" accent="neutral" />}
+      {status === 'failed' && (
+        <PictureChipButton label={label} icon="refresh" accent="action" onPress={retry} />
+      )}
+    </LiveRegion>
+  );
 }
 
 interface PictureTopBarProps {
@@ -47,9 +47,7 @@ export function PictureTopBar({ result, hasShareButton }: PictureTopBarProps): R
       <StatusBarScrim />
       <View className="flex-row items-start gap-2 px-4 py-3">
         <RoundButton icon="close" label={t('close')} onPress={goBack} />
-        <View aria-live="polite" className="min-h-touch flex-1 items-center justify-center">
-          <PaintingStatus result={result} />
-        </View>
+        <PaintingStatus result={result} />
         <View className="min-w-touch">{hasShareButton && <ShareButton result={result} />}</View>
       </View>
     </View>

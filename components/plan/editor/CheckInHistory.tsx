@@ -6,6 +6,7 @@ import { Calendar, type CalendarProps } from 'react-native-calendars';
 
 import { AppText } from '@/components/kit/AppText';
 import { Card } from '@/components/kit/Card';
+import { LiveRegion } from '@/components/kit/LiveRegion';
 import { RoundButton } from '@/components/kit/RoundButton';
 import { FieldFrame } from '@/components/kit/TextField';
 import { CalendarDay } from '@/components/plan/editor/CalendarDay';
@@ -46,6 +47,8 @@ export function CheckInHistory({ goal }: { goal: Goal }): ReactElement {
   const month = dayjs(today).add(monthOffset, 'month');
   const dates = listMonthDates(toLocalDate(month));
   const doneCount = dates.filter((date) => isCheckedIn(checkIns, goal.id, date)).length;
+  const monthName = month.format('MMMM YYYY');
+  const countText = t('history.count', { count: doneCount });
 
   return (
     <FieldFrame
@@ -59,14 +62,14 @@ export function CheckInHistory({ goal }: { goal: Goal }): ReactElement {
             label={t('history.previousMonth')}
             onPress={() => setMonthOffset(monthOffset - 1)}
           />
-          <View aria-live="polite" className="flex-1">
+          <LiveRegion announcement={`${monthName}, ${countText}`} className="flex-1">
             <AppText weight="bold" className="text-center">
-              {month.format('MMMM YYYY')}
+              {monthName}
             </AppText>
             <AppText variant="detail" tone="quiet" className="text-center">
-              {t('history.count', { count: doneCount })}
+              {countText}
             </AppText>
-          </View>
+          </LiveRegion>
           <RoundButton
             icon="chevron-forward"
             label={t('history.nextMonth')}

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/kit/AppText';
+import { LiveRegion } from '@/components/kit/LiveRegion';
 import { RoundButton } from '@/components/kit/RoundButton';
 import { FieldFrame } from '@/components/kit/TextField';
 import type { GoalFields } from '@/core/schemas/records';
@@ -12,11 +13,7 @@ import { WEEKDAYS } from '@/core/weeks';
 export function TargetField({ control }: { control: Control<GoalFields> }): ReactElement {
   const { t } = useTranslation('plan');
   const { value: target, onChange } = useController({ control, name: 'targetPerWeek' }).field;
-
-  const changeTarget = (count: number): void => {
-    onChange(count);
-    AccessibilityInfo.announceForAccessibility(t('frequency', { count }));
-  };
+  const frequency = t('frequency', { count: target });
 
   return (
     <FieldFrame label={t('editor.target')}>
@@ -25,16 +22,18 @@ export function TargetField({ control }: { control: Control<GoalFields> }): Reac
           icon="remove"
           label={t('editor.decreaseTarget')}
           disabled={target === 1}
-          onPress={() => changeTarget(target - 1)}
+          onPress={() => onChange(target - 1)}
         />
-        <AppText role="status" weight="bold" className="flex-1 text-center">
-          {t('frequency', { count: target })}
-        </AppText>
+        <LiveRegion announcement={frequency} className="flex-1">
+          <AppText weight="bold" className="text-center">
+            {frequency}
+          </AppText>
+        </LiveRegion>
         <RoundButton
           icon="add"
           label={t('editor.increaseTarget')}
           disabled={target === WEEKDAYS.length}
-          onPress={() => changeTarget(target + 1)}
+          onPress={() => onChange(target + 1)}
         />
       </View>
     </FieldFrame>
