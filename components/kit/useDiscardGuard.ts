@@ -1,9 +1,10 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { requestConfirmation } from '@/store/useDialogStore';
+import { useBrowserExitGuard } from '@/lib/useBrowserExitGuard';
+import { cancelConfirmation, requestConfirmation } from '@/store/useDialogStore';
 
 /** Asks before any navigation removes the screen while `isDirty`. Returns a function that closes it once, without asking. */
 export function useDiscardGuard(isDirty: boolean, closeScreen: () => void): () => void {
@@ -23,6 +24,9 @@ export function useDiscardGuard(isDirty: boolean, closeScreen: () => void): () =
   usePreventRemove(isDirty, async ({ data }) => {
     if (isClosing.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });
+  useBrowserExitGuard(isDirty, confirmDiscard);
+  // A browser lets a second Back through while the question is open.
+  useEffect(() => cancelConfirmation, []);
 
   return () => {
     if (isClosing.current) return;

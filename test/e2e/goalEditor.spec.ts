@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import { getField, pressDialogButton } from '@/test/e2e/support/accountActions';
 import { getButton, getText, selectOption } from '@/test/e2e/support/appActions';
 import { auditScreen } from '@/test/e2e/support/auditScreen';
@@ -46,6 +48,44 @@ test('leaving with unsaved changes asks first', async ({ page }) => {
   await getButton(page, 'Close').click();
   await pressDialogButton(page, 'Discard changes');
   await expect(getGoalCard(page, 'Walk')).toBeVisible();
+});
+
+test.describe('with unsaved changes in a browser,', () => {
+  /** page.goBack would wait for a navigation, which the guard cancels. */
+  const pressBrowserBack = (page: Page) => page.evaluate(() => history.back());
+
+  test.beforeEach(({ page }) => getField(page, 'Title').fill('Run'));
+
+  test('Back and "Keep editing" keep the text and the address', async ({ page }) => {
+    const editorUrl = page.url();
+    await pressBrowserBack(page);
+    await pressDialogButton(page, 'Keep editing');
+    await expect(getField(page, 'Title')).toHaveValue('Run');
+    await expect(page).toHaveURL(editorUrl);
+  });
+
+  test('Back and "Discard changes" return to the plan', async ({ page }) => {
+    await pressBrowserBack(page);
+    await pressDialogButton(page, 'Discard changes');
+    await expect(getField(page, 'Title')).toBeHidden();
+    await expect(page).toHaveURL(/\/plan$/);
+  });
+
+  test('a reload asks first', async ({ page }) => {
+    const dialogTypes: string[] = [];
+    page.on('dialog', (dialog) => {
+      dialogTypes.push(dialog.type());
+      return dialog.accept();
+    });
+    await page.reload();
+    expect(dialogTypes).toEqual(['beforeunload']);
+  });
+
+  test('Save returns to the plan without a question', async ({ page }) => {
+    await getButton(page, 'Save').click();
+    await expect(page).toHaveURL(/\/plan$/);
+    await expect(getButton(page, 'Discard changes')).toBeHidden();
+  });
 });
 
 test('the calendar ticks past days only', async ({ page }) => {
