@@ -1,13 +1,14 @@
 import { once } from 'node:events';
-import { createServer, type RequestListener, type Server } from 'node:http';
+import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
+
+import type { Express } from 'express';
 
 import type { AppDependencies } from '@/server/context';
 import { createApp } from '@/server/createApp';
 import { SECOND_MS } from '@/server/durations';
+import { createHttpServer } from '@/server/http/createHttpServer';
 
-/** Longer than the usual 60 s of a reverse proxy, so that the proxy never reuses a closing connection. */
-const KEEP_ALIVE_TIMEOUT_MS = 65 * SECOND_MS;
 const SHUTDOWN_TIMEOUT_MS = 8 * SECOND_MS;
 const IDLE_CHECK_INTERVAL_MS = 50;
 
@@ -24,10 +25,10 @@ async function closeServer(server: Server): Promise<void> {
 /** Listens until SIGINT or SIGTERM, then finishes the requests in progress, closes the database and exits. */
 export async function startServer(
   dependencies: AppDependencies,
-  listener: RequestListener = createApp(dependencies),
+  app: Express = createApp(dependencies),
 ): Promise<void> {
   const { database, settings, logger } = dependencies;
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, listener);
+  const server = createHttpServer(app);
   await once(server.listen(settings.PORT, settings.HOST), 'listening');
 
   async function handleSignal(): Promise<void> {
