@@ -8,9 +8,11 @@ export async function readStoredArticles(): Promise<Article[]> {
   return (await readCache<Article[]>(ARTICLES_CACHE_NAME)) ?? [];
 }
 
-export async function downloadArticles(api: ApiClient): Promise<Article[]> {
+/** Returns `storedArticles` itself if the server's are the same, which spares a write and a render. */
+export async function downloadArticles(api: ApiClient, storedArticles: Article[]): Promise<Article[]> {
   const { data } = await api({ method: 'GET', url: '/content/articles' });
   const { articles } = articlePackSchema.parse(data);
+  if (JSON.stringify(articles) === JSON.stringify(storedArticles)) return storedArticles;
   await writeCache(ARTICLES_CACHE_NAME, articles);
   return articles;
 }

@@ -25,7 +25,7 @@ describe('all content, 400 results with every Short read, and five years of ten 
     await seedGoalHistory(account, 10);
 
     await new TestDevice(storage, account.user.id).sync(account.api);
-    await downloadArticles(account.api);
+    await downloadArticles(account.api, []);
     for (const { id } of (await downloadCatalogue(account.api)).tests) await downloadPack(account.api, id);
     await server.close();
   });

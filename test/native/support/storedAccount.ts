@@ -89,6 +89,6 @@ export async function storeAccount(extraEntries: RecordEntry[] = []) {
   await repository.transact(async (transaction) =>
     [...listEntries(), ...extraEntries].forEach((entry) => transaction.putEntry(entry)),
   );
-  await downloadArticles(createFixedApi({ format: PACK_FORMAT_VERSION, articles: [article] }));
+  await downloadArticles(createFixedApi({ format: PACK_FORMAT_VERSION, articles: [article] }), []);
   for (const testId of ['big-five', 'anxiety']) await downloadPack(createFixedApi(getPack(testId)), testId);
 }
