@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,19 +15,30 @@ import { RADII } from '@/constants/metrics';
 import { getSafetyTopic } from '@/core/headline';
 import { getMatchingPack } from '@/core/resultOutline';
 import type { Result } from '@/core/schemas/records';
+import { getPaywallPath } from '@/lib/navigation';
 
 interface ResultSummaryProps extends ResultPack {
   result: Result;
 }
 
-function Scores({ result, pack, isLoading, reloadPack }: ResultSummaryProps): ReactElement {
+function Scores({ result, pack, isLoading, isLocked, reloadPack }: ResultSummaryProps): ReactElement {
   const { t } = useTranslation(['result', 'common']);
   if (isLoading) return <LoadingIndicator />;
 
   const matchingPack = getMatchingPack(pack, result);
   return (
     <>
-      {!pack && (
+      {!pack && isLocked && (
+        <Notice
+          icon="lock-closed"
+          text={t('stored.lockedPack')}
+          action={{
+            label: t('stored.seePremium'),
+            onPress: () => router.navigate(getPaywallPath({ feature: 'shorts', resultId: result.id })),
+          }}
+        />
+      )}
+      {!pack && !isLocked && (
         <Notice
           icon="cloud-offline"
           text={t('stored.missingPack')}

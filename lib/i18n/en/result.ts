@@ -69,6 +69,8 @@ export const result = {
   },
   stored: {
     missingPack: 'These are your saved scores. Connect to load what each one means.',
+    lockedPack: 'These are your saved scores. What each one means is part of Premium.',
+    seePremium: 'See Premium',
     otherVersion:
       'You took a different version of this test, so its descriptions may not fit. These are your scores as they were saved.',
   },
@@ -157,7 +159,7 @@ export const result = {
         'Reliability isn’t known for these scores, so we can’t say whether a difference is a real change or ordinary wobble.',
       incomparable:
         'These results come from different versions of the test, so a difference may come from the test rather than from you.',
-      missingPack: 'Connect to load this test and see what can be said about these differences.',
+      missingPack: 'This test isn’t on this device, so these differences can’t be judged yet.',
     },
     empty: {
       title: 'Nothing earlier to compare',
