@@ -114,12 +114,12 @@ test('a card below the support card is completed only once its end is scrolled i
   await page.setViewportSize({ width: 360, height: 640 });
   await openSignedIn(page, account, path);
   await expect(page.getByRole('region', { name: 'Support' })).toBeInViewport({ ratio: 1 });
-  await auditScreen(page, 'shorts-support');
   await page.waitForTimeout(READING_TIME_MS);
   await expect(getReadBadge(page)).toBeHidden();
 
   await getButton(page, 'Add to plan').scrollIntoViewIfNeeded();
   await expect(getReadBadge(page)).toBeVisible();
+  await auditScreen(page, 'shorts-support');
 });
 
 test('a swipe turns the card without pressing the button under it', async ({ page, server }) => {
