@@ -1,13 +1,34 @@
 import { clsx } from 'clsx';
-import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import { Pressable, View, type PressableProps } from 'react-native';
 
 import { useTheme } from '@/components/kit/theme';
 
 import type { FeedbackPressableProps } from './FeedbackPressable';
 
-// A tapped answer would take focus and pass it straight to the next question, at the cost of two renders.
-const RADIO_PROPS = { onMouseDown: (event: MouseEvent): void => event.preventDefault() };
+const MAX_TAP_DISTANCE = 10;
+
+/**
+ * Presses as the finger lifts, like a phone. Pressable would first wait for the mouse events, focus change
+ * and click that a browser derives from a tap.
+ */
+function useTouchPress({ onPress, disabled }: PressableProps): PressableProps {
+  const startRef = useRef({ pageX: 0, pageY: 0 });
+  return {
+    onTouchStart: ({ nativeEvent }) => {
+      const { pageX, pageY } = nativeEvent.changedTouches[0];
+      startRef.current = { pageX, pageY };
+    },
+    onTouchEnd: (event) => {
+      const { pageX, pageY } = event.nativeEvent.changedTouches[0];
+      const distance = Math.hypot(pageX - startRef.current.pageX, pageY - startRef.current.pageY);
+      // A touch that stops a scroll is not cancelable.
+      if (disabled || distance > MAX_TAP_DISTANCE || !event.cancelable) return;
+      event.preventDefault();
+      onPress?.(event);
+    },
+  };
+}
 
 /** Uses CSS, because without a native driver Animated renders every frame through React. */
 export function FeedbackPressable({
@@ -16,9 +37,11 @@ export function FeedbackPressable({
   ...pressableProps
 }: FeedbackPressableProps): ReactElement {
   const feedbackClass = useTheme().isMotionReduced ? 'active:opacity-70' : 'press-spring';
-  const roleProps = pressableProps.role === 'radio' ? RADIO_PROPS : undefined;
+  const touchProps = useTouchPress(pressableProps);
+  // Other controls keep the click, which also moves focus to them.
+  const isChoice = pressableProps.role === 'radio' || pressableProps.role === 'tab';
   const pressable = (
-    <Pressable className={clsx(className, feedbackClass)} {...roleProps} {...pressableProps} />
+    <Pressable className={clsx(className, feedbackClass)} {...(isChoice && touchProps)} {...pressableProps} />
   );
   return layoutStyle ? <View style={layoutStyle}>{pressable}</View> : pressable;
 }

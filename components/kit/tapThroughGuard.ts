@@ -11,7 +11,7 @@ let lastPress: { controlId: string; time: number; x: number; y: number } | undef
  * different control, because the first tap changed the screen.
  */
 export function acceptPress(controlId: string, event: GestureResponderEvent | undefined): boolean {
-  const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
+  const { pageX: x, pageY: y } = event?.nativeEvent?.changedTouches?.[0] ?? event?.nativeEvent ?? {};
   // Keyboard and screen-reader activations have no position.
   if (!event || !x || !y) return true;
 
