@@ -39,8 +39,9 @@ const config: ExpoConfig = {
     blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
   },
   web: { bundler: 'metro', output: 'single', favicon: './assets/images/favicon.png' },
+  experiments: { reactCompiler: true },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-apple-authentication',
     'expo-font',
     'expo-iap',

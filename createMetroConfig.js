@@ -2,6 +2,8 @@ const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
+const withEagerCompilation = require('./withEagerCompilation');
+
 /** Shared by the release entry and the dev entry, which are separate Expo projects. */
 module.exports = function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
@@ -10,7 +12,7 @@ module.exports = function createMetroConfig(projectRoot) {
   config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: true, inlineRequires: true },
   });
-  return withNativeWind(config, {
+  return withNativeWind(withEagerCompilation(config), {
     input: path.join(__dirname, 'global.css'),
     configPath: path.join(__dirname, 'tailwind.config.ts'),
     // The default of 14 would make every Tailwind spacing smaller on phones than on the web.

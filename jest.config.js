@@ -14,6 +14,13 @@ const nativeProjects = ['ios', 'android'].map((platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/native/**/*.test.{ts,tsx}'],
+  // The preset's caller, with the React Compiler that app.config.ts enables.
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+    ],
+  },
   setupFiles: ['<rootDir>/test/native/setup.js'],
   moduleNameMapper,
 }));

@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 
 import { preloadAppFonts } from '@/components/shell/useAppFonts';
 import { provideServices, type AppServices } from '@/lib/services';
+import { loadStores } from '@/store/useLaunchStore';
 
 const routes = require.context('./app', true, /\.tsx$/);
 
@@ -16,6 +17,8 @@ function App(): ReactElement {
 
 export function startApp(services: AppServices): void {
   provideServices(services);
+  // Both run while the router starts.
   preloadAppFonts();
+  void loadStores();
   registerRootComponent(App);
 }

@@ -1,3 +1,5 @@
+import { ANSWER_VALUES } from '@/core/answerScales';
+import { applyAnswer, getResumeIndex, toAttemptWithAnswers, type StoredAttempt } from '@/core/attempts';
 import { getHeadline, getSafetyTopic } from '@/core/headline';
 import { getResultId } from '@/core/ids';
 import { getMedianIntervalMs } from '@/core/pace';
@@ -67,6 +69,15 @@ export function buildResult(pack: TestPack, { attempt, answers }: AttemptWithAns
     createdAt: attempt.completedAt,
     stamp: 0,
   };
+}
+
+/** The Result if the one unanswered item of `attempt` got its first option. Never store or show it. */
+export function buildProvisionalResult(pack: TestPack, attempt: StoredAttempt): Result {
+  const itemCount = pack.items.length;
+  const { order, scale } = pack.items[getResumeIndex(attempt, itemCount)];
+  const { stamp } = attempt;
+  const answer = { itemOrder: order, value: ANSWER_VALUES[scale][0], itemCount, nowMs: stamp, stamp };
+  return buildResult(pack, toAttemptWithAnswers(applyAnswer(attempt, answer)));
 }
 
 export function sortNewestFirst<T extends { createdAt: string }>(records: T[]): T[] {

@@ -3,13 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { deferComponent } from '@/components/deferred/deferComponent';
 import { AppText } from '@/components/kit/AppText';
 import { Screen, ScreenBody } from '@/components/kit/Screen';
 import { SectionTitle } from '@/components/kit/SectionTitle';
+import { LoadingIndicator } from '@/components/kit/StateMessage';
 import { TopBar } from '@/components/kit/TopBar';
 import { TestRow } from '@/components/library/TestRow';
 import { useTestStatuses } from '@/components/library/useTestStatuses';
-import { ArticleBody } from '@/components/read/ArticleBody';
 import { ArticleByline } from '@/components/read/ArticleByline';
 import { ArticleCover } from '@/components/read/ArticleCover';
 import { ArticlesPlaceholder } from '@/components/read/ArticlesPlaceholder';
@@ -17,6 +18,8 @@ import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import type { Article } from '@/core/schemas/content';
 import { useArticles } from '@/store/articles';
 import { useTests } from '@/store/content';
+
+const ArticleBody = deferComponent('ArticleBody', LoadingIndicator);
 
 function ArticleReader({ article }: { article: Article }): ReactElement {
   const { t } = useTranslation('read');

@@ -1,9 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { GoalEditor } from '@/components/plan/editor/GoalEditor';
+import { deferComponent } from '@/components/deferred/deferComponent';
+import { LoadingScreen } from '@/components/kit/LoadingScreen';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { useGoals } from '@/store/goals';
+
+const GoalEditor = deferComponent('GoalEditor', LoadingScreen);
 
 export default function GoalScreen(): ReactElement {
   const { goalId } = useLocalSearchParams<{ goalId: string }>();

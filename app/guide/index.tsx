@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AreaPicker } from '@/components/guide/AreaPicker';
+import { deferComponent } from '@/components/deferred/deferComponent';
 import { CurrentNote } from '@/components/guide/CurrentNote';
 import { EmptyGuideArea } from '@/components/guide/EmptyGuideArea';
 import { GuideActions } from '@/components/guide/GuideActions';
@@ -18,6 +18,8 @@ import { createNoteInput, findCurrentNote, listNoteFlags } from '@/core/notes';
 import { getGuidePath } from '@/lib/navigation';
 import { useGenerationState, useNotes } from '@/store/notes';
 import { useResults } from '@/store/results';
+
+const AreaPicker = deferComponent('AreaPicker');
 
 function AreaGuide({ areaId }: { areaId: AreaId }): ReactElement {
   const { t } = useTranslation('guide');

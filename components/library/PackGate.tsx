@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LoadingScreen } from '@/components/kit/LoadingScreen';
 import { Screen, ScreenBody } from '@/components/kit/Screen';
-import { LoadingIndicator, StateMessage } from '@/components/kit/StateMessage';
+import { StateMessage } from '@/components/kit/StateMessage';
 import { TopBar } from '@/components/kit/TopBar';
 import type { TestPack } from '@/core/schemas/content';
 import { getApiErrorCode } from '@/lib/api/ApiError';
@@ -21,6 +22,7 @@ export function PackGate({ testId, minVersion = 1, children }: PackGateProps): R
   const { t } = useTranslation();
   const { data: pack, error, isFetching, refetch } = useTestPack(testId);
   if (pack && pack.test.version >= minVersion) return children(pack);
+  if (isFetching) return <LoadingScreen />;
 
   const isOffline = !error || getApiErrorCode(error) === 'offline';
   const retry = (): void => void (pack ? refreshContent().catch(reportUnexpectedError) : refetch());
@@ -28,16 +30,12 @@ export function PackGate({ testId, minVersion = 1, children }: PackGateProps): R
     <Screen>
       <TopBar />
       <ScreenBody>
-        {isFetching ? (
-          <LoadingIndicator />
-        ) : (
-          <StateMessage
-            icon={isOffline ? 'cloud-offline' : 'rainy'}
-            title={t(isOffline ? 'pack.offlineTitle' : 'pack.failedTitle')}
-            message={t(isOffline ? 'pack.offlineMessage' : 'pack.failedMessage')}
-            action={{ label: t('tryAgain'), onPress: retry }}
-          />
-        )}
+        <StateMessage
+          icon={isOffline ? 'cloud-offline' : 'rainy'}
+          title={t(isOffline ? 'pack.offlineTitle' : 'pack.failedTitle')}
+          message={t(isOffline ? 'pack.offlineMessage' : 'pack.failedMessage')}
+          action={{ label: t('tryAgain'), onPress: retry }}
+        />
       </ScreenBody>
     </Screen>
   );

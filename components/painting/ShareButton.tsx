@@ -1,9 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { deferComponent } from '@/components/deferred/deferComponent';
 import { RoundButton } from '@/components/kit/RoundButton';
-import { ShareSheet } from '@/components/painting/ShareSheet';
 import type { Result } from '@/core/schemas/records';
+
+const ShareSheet = deferComponent('ShareSheet');
 
 export function ShareButton({ result }: { result: Result }): ReactElement {
   const { t } = useTranslation('painting');

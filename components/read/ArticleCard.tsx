@@ -30,7 +30,10 @@ export const ArticleCard = memo(function ArticleCard({
       className={clsx('overflow-hidden', isFeatured ? 'flex-col' : 'flex-row')}
       onPress={() => router.navigate(`/article/${article.id}`)}
     >
-      <View className={isFeatured ? 'h-44' : 'min-h-28 w-28'} style={{ backgroundColor: wash }}>
+      <View
+        className={clsx('web:[content-visibility:auto]', isFeatured ? 'h-44' : 'min-h-28 w-28')}
+        style={{ backgroundColor: wash }}
+      >
         {isCoverShown && <ArticleCover article={article} />}
       </View>
       <View className="shrink grow justify-center gap-2 p-4">

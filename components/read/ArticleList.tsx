@@ -33,7 +33,7 @@ export function ArticleList({ articles, filter, onClearFilter }: ArticleListProp
       )}
       initialNumToRender={4}
       maxToRenderPerBatch={4}
-      windowSize={5}
+      windowSize={3}
       contentContainerClassName="grow gap-3 px-4 pb-6"
       ListEmptyComponent={
         <StateMessage

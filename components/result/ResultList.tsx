@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { startTransition, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { FlatList, View, type ListRenderItemInfo } from 'react-native';
 
 import { DisclosureProvider } from '@/components/result/disclosure';
@@ -38,7 +38,8 @@ function renderCard({ item: card }: ListRenderItemInfo<ReactElement>): ReactElem
 /** The first frame holds `summary` alone, and the cards below it follow in a background render. */
 export function ResultList({ result, pack, isLoading, summary }: ResultListProps): ReactElement {
   const [isScrolled, setIsScrolled] = useState(false);
-  const areCardsShown = useDeferredValue(!isLoading, false);
+  const [areCardsShown, setAreCardsShown] = useState(false);
+  useEffect(() => startTransition(() => setAreCardsShown(!isLoading)), [isLoading]);
   const cards = useMemo(
     () =>
       areCardsShown ? [...renderDetailCards(result, pack), <ResultLinks key="links" result={result} />] : [],

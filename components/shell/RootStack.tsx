@@ -1,13 +1,13 @@
-import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
-import { useMemo, type ReactElement } from 'react';
+import { DefaultTheme, Stack, ThemeProvider, usePathname } from 'expo-router';
+import { memo, useMemo, type ReactElement } from 'react';
 
 import { OwnerScope } from '@/components/account/OwnerScope';
 import { useOwnerChangeReset } from '@/components/account/useOwnerChangeReset';
 import { useTheme } from '@/components/kit/theme';
+import { useIsNewcomer } from '@/components/welcome/useIsNewcomer';
 
-export function RootStack(): ReactElement {
+const ThemedStack = memo(function ThemedStack({ hasTabs }: { hasTabs: boolean }): ReactElement {
   const { scheme, palette, isMotionReduced } = useTheme();
-  useOwnerChangeReset();
   const navigationTheme = useMemo(() => {
     const { page, card, ink, line, accents } = palette;
     const colors = {
@@ -26,7 +26,20 @@ export function RootStack(): ReactElement {
       <Stack
         screenLayout={({ children }) => <OwnerScope>{children}</OwnerScope>}
         screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
-      />
+      >
+        <Stack.Protected guard={hasTabs}>
+          <Stack.Screen name="(tabs)" />
+        </Stack.Protected>
+        <Stack.Screen name="welcome" />
+      </Stack>
     </ThemeProvider>
   );
+});
+
+export function RootStack(): ReactElement {
+  useOwnerChangeReset();
+  const pathname = usePathname();
+  // Without the tabs the stack opens on its next screen, Welcome. A link to another tab still opens that tab.
+  const isWelcomeDue = useIsNewcomer() && (pathname === '/' || pathname === '/welcome');
+  return <ThemedStack hasTabs={!isWelcomeDue} />;
 }

@@ -1,8 +1,8 @@
-import { useRecordTable } from '@/store/useRecordStore';
+import { useRecordStore } from '@/store/useRecordStore';
 import { useTier } from '@/store/useSessionStore';
 
 /** Welcome shows until there is an attempt or an account. */
 export function useIsNewcomer(): boolean {
-  const attempts = useRecordTable('attempts');
-  return useTier() === 'guest' && Object.keys(attempts).length === 0;
+  const hasAttempts = useRecordStore(({ attempts }) => Object.keys(attempts).length > 0);
+  return useTier() === 'guest' && !hasAttempts;
 }

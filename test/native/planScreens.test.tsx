@@ -28,7 +28,8 @@ test.each([10, 200])('Plan’s first render of %i goals has six cards', (goalCou
 test('going back from an edited goal asks first', async () => {
   renderPlan(1);
   fireEvent.press(screen.getByRole('button', { name: /^Walk/ }));
-  await act(async () => fireEvent.changeText(screen.getByLabelText('Title'), 'Run'));
+  const titleField = await screen.findByLabelText('Title');
+  await act(async () => fireEvent.changeText(titleField, 'Run'));
   act(() => router.back());
   expect(useDialogStore.getState().confirmation?.title).toBe('Leave without saving?');
   expect(screen).toHavePathname('/goal/goal-0');

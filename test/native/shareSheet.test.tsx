@@ -8,6 +8,7 @@ import { STARTER_CONTENT } from '@/lib/content/starterContent';
 import '@/lib/i18n';
 import { shareFile } from '@/lib/sharing/shareFile';
 
+jest.mock('expo-notifications', () => ({}));
 jest.mock('@expo/vector-icons/Ionicons', () => () => null);
 jest.mock(
   'react-native-safe-area-context',
@@ -19,7 +20,7 @@ jest.mock('@/store/api', () => ({ reportUnexpectedError: jest.fn() }));
 
 beforeEach(() => jest.useFakeTimers());
 
-function shareTypeResult() {
+async function shareTypeResult() {
   const { pack } = STARTER_CONTENT;
   const result = buildResult(pack, simulateAttempt(pack, { startMs: 0 }));
   render(
@@ -27,11 +28,11 @@ function shareTypeResult() {
       <ShareSheet result={result} onClose={jest.fn()} />
     </QueryClientProvider>,
   );
-  fireEvent.press(screen.getByRole('button', { name: 'Share' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Share' }));
 }
 
 test('the captured card is shared as a PNG whose name says nothing of the result', async () => {
-  shareTypeResult();
+  await shareTypeResult();
   const expectedFile = {
     name: 'tarn-painting.png',
     mimeType: 'image/png',
@@ -43,6 +44,6 @@ test('the captured card is shared as a PNG whose name says nothing of the result
 
 test('a failure to share is shown in the sheet', async () => {
   jest.mocked(shareFile).mockRejectedValueOnce(new Error('the cache is full'));
-  shareTypeResult();
+  await shareTypeResult();
   expect(await screen.findByRole('alert')).toHaveTextContent(/couldn’t be shared/);
 });

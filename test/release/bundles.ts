@@ -19,15 +19,24 @@ const ADAPTERS = [
   '/lib/storage/tokenStorage',
 ];
 
+const DEFERRED_LIBRARIES = [
+  'react-native-calendars',
+  'react-native-element-dropdown',
+  'react-native-gesture-handler',
+  'react-native-markdown-display',
+  'react-native-reanimated',
+  'react-native-view-shot',
+];
+
 function exportBundles(platform: string, outputDirectory: string, settings: BuildSettings) {
   const options = ['--no-bytecode', '--no-minify', '--source-maps', '--output-dir', outputDirectory];
   runNodeScript([EXPO_CLI_PATH, 'export', '--platform', platform, ...options], settings);
 }
 
-function readBundleFiles(outputDirectory: string, platform: string, extension: string) {
+function readBundleFiles(outputDirectory: string, platform: string, extension: string, prefix = '') {
   const bundleDirectory = path.join(outputDirectory, '_expo/static/js', platform);
   return readdirSync(bundleDirectory)
-    .filter((file) => file.endsWith(extension))
+    .filter((file) => file.startsWith(prefix) && file.endsWith(extension))
     .map((file) => readFileSync(path.join(bundleDirectory, file), 'utf8'));
 }
 
@@ -56,6 +65,23 @@ describe('the release bundles', () => {
       assert.ok(readCode(platform).includes(API_URL));
     });
   }
+
+  describe('the web entry bundle', () => {
+    const readEntryFile = (extension: string) =>
+      readBundleFiles(outputDirectory, 'web', extension, 'index-')[0];
+
+    test('starts with the compile hint', () => {
+      assert.equal(readEntryFile('.js').split('\n', 1)[0], '//# allFunctionsCalledOnLoad');
+    });
+
+    test('has none of the deferred libraries', () => {
+      const entrySources: string = JSON.parse(readEntryFile('.map')).sources.join();
+      assert.deepEqual(
+        DEFERRED_LIBRARIES.filter((name) => entrySources.includes(`/node_modules/${name}/`)),
+        [],
+      );
+    });
+  });
 
   for (const platform of ['ios', 'android']) {
     test(`${platform} has nativewind's compiled styles`, () => {

@@ -1,31 +1,24 @@
-import type { ReactElement } from 'react';
+import { useLocalSearchParams } from 'expo-router';
+import { Activity, type ReactElement } from 'react';
 
-import { Screen } from '@/components/kit/Screen';
-import { ResultActions } from '@/components/result/ResultActions';
-import { ResultGate } from '@/components/result/ResultGate';
-import { ResultList } from '@/components/result/ResultList';
-import { ResultSummary } from '@/components/result/ResultSummary';
-import { useResultPack } from '@/components/result/useResultPack';
-import { CarouselWarmUp } from '@/components/shorts/CarouselWarmUp';
-import type { Result } from '@/core/schemas/records';
-
-function ResultPage({ result }: { result: Result }): ReactElement {
-  const resultPack = useResultPack(result.testId);
-  const { pack, isLoading } = resultPack;
-  return (
-    <Screen edges={['bottom']}>
-      <ResultList
-        result={result}
-        pack={pack}
-        isLoading={isLoading}
-        summary={<ResultSummary result={result} {...resultPack} />}
-      />
-      <ResultActions result={result} pack={pack} />
-      <CarouselWarmUp />
-    </Screen>
-  );
-}
+import { ResultPage } from '@/components/result/ResultPage';
+import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
+import { useResult } from '@/store/results';
+import { useProvisionalResultStore } from '@/store/useProvisionalResultStore';
 
 export default function ResultScreen(): ReactElement {
-  return <ResultGate>{(result) => <ResultPage result={result} />}</ResultGate>;
+  const { resultId } = useLocalSearchParams<{ resultId: string }>();
+  const storedResult = useResult(resultId);
+  const provisionalResult = useProvisionalResultStore(({ result }) =>
+    result?.id === resultId ? result : undefined,
+  );
+  const result = storedResult ?? provisionalResult;
+  if (!result) return <NotFoundScreen />;
+
+  // A hidden Activity runs no effects, so a provisional result is neither shown nor painted.
+  return (
+    <Activity key={resultId} mode={storedResult ? 'visible' : 'hidden'}>
+      <ResultPage result={result} />
+    </Activity>
+  );
 }

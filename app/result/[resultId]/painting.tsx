@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type LayoutRectangle } from 'react-native';
 
+import { deferComponent } from '@/components/deferred/deferComponent';
 import { AppText } from '@/components/kit/AppText';
 import { Screen } from '@/components/kit/Screen';
 import { PictureTopBar } from '@/components/painting/PictureTopBar';
@@ -11,12 +12,13 @@ import { SceneBackdrop } from '@/components/painting/SceneBackdrop';
 import { describeScene } from '@/components/painting/sceneText';
 import { useAiLabel } from '@/components/painting/useAiLabel';
 import { WhySceneButton } from '@/components/painting/WhySceneButton';
-import { ZoomablePicture } from '@/components/painting/ZoomablePicture';
 import { ResultGate } from '@/components/result/ResultGate';
 import { isHeadlineWithheld } from '@/core/headline';
 import { getResultScene } from '@/core/paintings';
 import type { Result } from '@/core/schemas/records';
 import { formatDate, formatResultTitle } from '@/lib/formatting';
+
+const ZoomablePicture = deferComponent('ZoomablePicture');
 
 function PaintingView({ result }: { result: Result }): ReactElement {
   const { t } = useTranslation('painting');

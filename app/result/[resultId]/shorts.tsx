@@ -2,18 +2,21 @@ import { router, Stack, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { deferComponent } from '@/components/deferred/deferComponent';
+import { LoadingScreen } from '@/components/kit/LoadingScreen';
 import { Screen, ScreenBody } from '@/components/kit/Screen';
 import { StateMessage } from '@/components/kit/StateMessage';
 import { TopBar } from '@/components/kit/TopBar';
 import { PackGate } from '@/components/library/PackGate';
 import { ResultGate } from '@/components/result/ResultGate';
-import { ShortsViewer } from '@/components/shorts/ShortsViewer';
 import { SupportCard } from '@/components/support/SupportCard';
 import type { TestPack } from '@/core/schemas/content';
 import type { Result } from '@/core/schemas/records';
 import { buildShortDeck } from '@/core/shortDeck';
 import { useCurrentFlags } from '@/store/results';
 import { useTier } from '@/store/useSessionStore';
+
+const ShortsViewer = deferComponent('ShortsViewer', LoadingScreen);
 
 /** For a result none of whose bands is still in its test's pack. */
 function OutdatedShorts({ result }: { result: Result }): ReactElement {

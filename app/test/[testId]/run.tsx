@@ -1,40 +1,36 @@
-import { Redirect } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PillButton } from '@/components/kit/PillButton';
 import { Screen, ScreenFooter } from '@/components/kit/Screen';
 import { TestGate } from '@/components/library/TestGate';
-import { useResultWarmUp } from '@/components/result/useResultWarmUp';
 import { ItemPage } from '@/components/runner/ItemPage';
 import { RunnerHeader } from '@/components/runner/RunnerHeader';
 import { SectionBreak } from '@/components/runner/SectionBreak';
 import { SupportBreak } from '@/components/runner/SupportBreak';
+import { useResultPreload } from '@/components/runner/useResultPreload';
+import { useResultRedirect } from '@/components/runner/useResultRedirect';
 import { useRunner } from '@/components/runner/useRunner';
 import { getResumeIndex } from '@/core/attempts';
-import { getResultId } from '@/core/ids';
 import type { TestPack } from '@/core/schemas/content';
 import { goBack } from '@/lib/navigation';
 import { useHardwareBack } from '@/lib/useHardwareBack';
 import { useKeyboardShortcuts } from '@/lib/useKeyboardShortcuts';
-import { useResult } from '@/store/results';
 
 function TestRunner({ pack, onOutdated }: { pack: TestPack; onOutdated: () => void }): ReactElement {
   const { t } = useTranslation('runner');
   const { test } = pack;
   const runner = useRunner(pack, onOutdated);
   const { attempt, itemIndex, interstitial, hasSaveFailed, showItem } = runner;
-  const result = useResult(getResultId(runner.attemptId));
 
   const showPrevious = itemIndex > 0 ? (): void => showItem(itemIndex - 1) : undefined;
   // Never passes the first unanswered item.
   const showNext = (): void => showItem(Math.min(itemIndex + 1, getResumeIndex(attempt, test.itemCount)));
 
-  useResultWarmUp(pack, itemIndex);
+  useResultPreload(pack, attempt);
+  useResultRedirect(runner.attemptId);
   useHardwareBack(showPrevious);
   useKeyboardShortcuts({ ArrowLeft: showPrevious, ArrowRight: showNext });
-
-  if (result) return <Redirect href={`/result/${result.id}`} />;
 
   return (
     <>

@@ -6,6 +6,7 @@ import type { BillingService } from '@/lib/billing/billingTypes';
 import { consoleReporter } from '@/lib/crashReports/consoleReporter';
 import { queryClient } from '@/lib/queryClient';
 import { provideServices } from '@/lib/services';
+import { loadStores } from '@/store/useLaunchStore';
 import { dismissSnackbar } from '@/store/useSnackbarStore';
 
 // Import this module before any app code, so that these mocks apply to it.
@@ -81,6 +82,7 @@ export async function launchApp(initialUrl: string) {
     legalUrls: {},
     signInProviders: devSignInProviders,
   });
+  void loadStores();
   renderRouter('app', { initialUrl });
   // The first pass reads storage and mounts the screen. The second resolves that screen's queries.
   await advanceTimers(0);

@@ -41,8 +41,8 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** A bottom sheet sized to its content. It is open for as long as it is mounted. */
-export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+/** Import Sheet instead, which keeps this module's libraries out of the launch bundle. */
+export function DraggableSheet({ title, onClose, children }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const { isMotionReduced } = useTheme();
   const { height } = useWindowDimensions();
