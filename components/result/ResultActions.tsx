@@ -7,28 +7,29 @@ import { useWindowDimensions, View } from 'react-native';
 import { PillButton } from '@/components/kit/PillButton';
 import { ScreenFooter } from '@/components/kit/Screen';
 import { ActionPlanSheet } from '@/components/plan/ActionPlanSheet';
-import type { TestPack } from '@/core/schemas/content';
+import type { ResultPack } from '@/components/result/useResultPack';
 import type { Result } from '@/core/schemas/records';
+import { getPaywallPath } from '@/lib/navigation';
 import { showSnackbar } from '@/store/useSnackbarStore';
 
 /** In a shorter window the buttons share one row, which leaves room for the summary or the support card. */
 const MIN_STACKED_HEIGHT = 740;
 const ROW_BUTTON_PROPS = { size: 'compact', layoutStyle: { flexGrow: 1, flexShrink: 1 } } as const;
 
-export function ResultActions({
-  result,
-  pack,
-}: {
+interface ResultActionsProps extends Pick<ResultPack, 'pack' | 'isLocked'> {
   result: Result;
-  pack: TestPack | undefined;
-}): ReactElement {
+}
+
+export function ResultActions({ result, pack, isLocked }: ResultActionsProps): ReactElement {
   const { t } = useTranslation('result');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isStacked = useWindowDimensions().height >= MIN_STACKED_HEIGHT;
   const buttonProps = isStacked ? {} : ROW_BUTTON_PROPS;
+  const paywallPath = getPaywallPath({ feature: 'shorts', resultId: result.id });
 
   const openActions = (): void => {
     if (pack) setIsSheetOpen(true);
+    else if (isLocked) router.navigate(paywallPath);
     else showSnackbar({ text: t('actions.unavailable'), tone: 'action' });
   };
 
@@ -38,7 +39,7 @@ export function ResultActions({
         <PillButton
           {...buttonProps}
           label={t('actions.openShorts')}
-          onPress={() => router.navigate(`/result/${result.id}/shorts`)}
+          onPress={() => router.navigate(isLocked ? paywallPath : `/result/${result.id}/shorts`)}
         />
         <PillButton {...buttonProps} label={t('actions.addToPlan')} variant="tinted" onPress={openActions} />
       </View>

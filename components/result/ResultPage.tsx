@@ -12,7 +12,7 @@ const CarouselWarmUp = deferComponent('CarouselWarmUp');
 
 export function ResultPage({ result }: { result: Result }): ReactElement {
   const resultPack = useResultPack(result.testId);
-  const { pack, isLoading } = resultPack;
+  const { pack, isLoading, isLocked } = resultPack;
   return (
     <Screen edges={['bottom']}>
       <ResultList
@@ -21,7 +21,7 @@ export function ResultPage({ result }: { result: Result }): ReactElement {
         isLoading={isLoading}
         summary={<ResultSummary result={result} {...resultPack} />}
       />
-      <ResultActions result={result} pack={pack} />
+      <ResultActions result={result} pack={pack} isLocked={isLocked} />
       <CarouselWarmUp />
     </Screen>
   );

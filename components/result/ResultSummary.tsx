@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,7 +14,6 @@ import { RADII } from '@/constants/metrics';
 import { getSafetyTopic } from '@/core/headline';
 import { getMatchingPack } from '@/core/resultOutline';
 import type { Result } from '@/core/schemas/records';
-import { getPaywallPath } from '@/lib/navigation';
 
 interface ResultSummaryProps extends ResultPack {
   result: Result;
@@ -28,16 +26,7 @@ function Scores({ result, pack, isLoading, isLocked, reloadPack }: ResultSummary
   const matchingPack = getMatchingPack(pack, result);
   return (
     <>
-      {!pack && isLocked && (
-        <Notice
-          icon="lock-closed"
-          text={t('stored.lockedPack')}
-          action={{
-            label: t('stored.seePremium'),
-            onPress: () => router.navigate(getPaywallPath({ feature: 'shorts', resultId: result.id })),
-          }}
-        />
-      )}
+      {!pack && isLocked && <Notice icon="lock-closed" text={t('stored.lockedPack')} />}
       {!pack && !isLocked && (
         <Notice
           icon="cloud-offline"

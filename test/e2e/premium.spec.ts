@@ -238,3 +238,14 @@ test('the runner stays open when premium expires during an attempt', async ({ pa
   await answerItems(page, [1]);
   await expect(getText(page, /^3 of \d+$/)).toBeVisible();
 });
+
+test('a result whose test is locked keeps its scores and leads to the Paywall', async ({ page, server }) => {
+  const account = await createAccount(server);
+  const result = await seedResult(account, 'loneliness');
+  await openSignedIn(page, account, `/result/${result.id}`);
+  await expect(getText(page, 'What each one means is part of Premium.')).toBeVisible();
+  await auditScreen(page, 'result-locked');
+  await getButton(page, 'Open Shorts').click();
+  await getButton(page, 'Buy Premium').click();
+  await expect(page.getByRole('heading', { name: 'Your Shorts' })).toBeVisible();
+});

@@ -70,7 +70,6 @@ export const result = {
   stored: {
     missingPack: 'These are your saved scores. Connect to load what each one means.',
     lockedPack: 'These are your saved scores. What each one means is part of Premium.',
-    seePremium: 'See Premium',
     otherVersion:
       'You took a different version of this test, so its descriptions may not fit. These are your scores as they were saved.',
   },
