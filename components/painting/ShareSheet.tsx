@@ -31,7 +31,7 @@ export function ShareSheet({ result, onClose }: { result: Result; onClose: () =>
 
   return (
     <Sheet title={t('share.title')} onClose={onClose}>
-      <Card isPadded={false} className="overflow-hidden">
+      <Card isPadded={false} className="w-full max-w-[400px] self-center overflow-hidden">
         <ShareCard ref={cardRef} result={result} caption={isCaptionShown ? caption : undefined} />
       </Card>
       {caption ? (

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AppText } from '@/components/kit/AppText';
 import { Card, TouchableCard } from '@/components/kit/Card';
 import { Chevron, DetailRow } from '@/components/kit/DetailRow';
 import { IconDisc } from '@/components/kit/Icon';
@@ -47,10 +48,15 @@ export function AccountSummary({ user }: { user: User | undefined }): ReactEleme
     <TouchableCard onPress={() => router.navigate('/settings/profile')}>
       <DetailRow
         title={user.displayName ?? t('profile.title')}
-        detail={user.email || undefined}
         leading={<IconDisc name="person" accent="action" size={AVATAR_SIZE} />}
         trailing={<Chevron />}
-      />
+      >
+        {user.email !== '' && (
+          <AppText variant="detail" tone="quiet" numberOfLines={1} ellipsizeMode="middle">
+            {user.email}
+          </AppText>
+        )}
+      </DetailRow>
     </TouchableCard>
   );
 }

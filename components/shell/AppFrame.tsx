@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
@@ -5,10 +6,12 @@ import { I18nextProvider } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ThemeProvider, ThemeScope, useTheme } from '@/components/kit/theme';
+import { useIsWideWindow } from '@/components/kit/useIsWideWindow';
 import { i18n } from '@/lib/i18n';
 
 function CentredColumn({ children }: { children: ReactNode }): ReactElement {
   const { scheme, palette } = useTheme();
+  const isWideWindow = useIsWideWindow();
 
   useEffect(() => {
     void setBackgroundColorAsync(palette.page);
@@ -17,7 +20,9 @@ function CentredColumn({ children }: { children: ReactNode }): ReactElement {
   return (
     <View className="flex-1 items-center bg-page">
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      <View className="w-full max-w-column flex-1">{children}</View>
+      <View className={clsx('w-full max-w-column flex-1 border-line', isWideWindow && 'border-x')}>
+        {children}
+      </View>
     </View>
   );
 }

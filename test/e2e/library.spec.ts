@@ -53,3 +53,9 @@ test('support lines follow the chosen country without an account', async ({ page
   await page.getByRole('radio', { name: 'United Kingdom' }).click();
   await expect(getButton(page, 'Call 116 123')).toBeVisible();
 });
+
+test('a desktop window shows every area filter without scrolling', async ({ page }) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await page.goto('/tests');
+  await expect(page.getByRole('radio', { name: 'Positive' })).toBeInViewport({ ratio: 1 });
+});
