@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { FlatList, type FlatListProps } from 'react-native';
 
 import { GroupLabel } from '@/components/kit/SectionTitle';
+import { useGrowingWindow } from '@/components/kit/useGrowingWindow';
 import type { Goal } from '@/core/schemas/records';
 
 /** A string is a section's title. */
@@ -20,6 +21,7 @@ interface GoalSectionListProps extends Pick<
 }
 
 export function GoalSectionList({ sections, renderGoal, ...listProps }: GoalSectionListProps): ReactElement {
+  const windowProps = useGrowingWindow();
   const rows = sections.flatMap(({ title, goals }): Row[] => (goals.length > 0 ? [title, ...goals] : []));
   return (
     <FlatList
@@ -28,7 +30,7 @@ export function GoalSectionList({ sections, renderGoal, ...listProps }: GoalSect
       renderItem={({ item: row }) => (typeof row === 'string' ? <GroupLabel text={row} /> : renderGoal(row))}
       initialNumToRender={INITIAL_ROW_COUNT}
       maxToRenderPerBatch={4}
-      windowSize={5}
+      {...windowProps}
       contentContainerClassName="grow gap-3 px-4 pb-24 pt-1"
       {...listProps}
     />

@@ -4,6 +4,7 @@ import { FlatList, View } from 'react-native';
 
 import { GroupLabel } from '@/components/kit/SectionTitle';
 import { StateMessage } from '@/components/kit/StateMessage';
+import { useGrowingWindow } from '@/components/kit/useGrowingWindow';
 import { ArticleCard } from '@/components/read/ArticleCard';
 import { filterArticles, recommendArticles, type ArticleFilter } from '@/core/reading';
 import type { Article } from '@/core/schemas/content';
@@ -17,6 +18,7 @@ interface ArticleListProps {
 
 export function ArticleList({ articles, filter, onClearFilter }: ArticleListProps): ReactElement {
   const { t } = useTranslation('read');
+  const windowProps = useGrowingWindow();
   const matchingArticles = filterArticles(articles, filter);
   const recommendations = recommendArticles(matchingArticles, useResults());
   const groupLabels: Record<number, string | undefined> =
@@ -33,7 +35,7 @@ export function ArticleList({ articles, filter, onClearFilter }: ArticleListProp
       )}
       initialNumToRender={4}
       maxToRenderPerBatch={4}
-      windowSize={3}
+      {...windowProps}
       contentContainerClassName="grow gap-3 px-4 pb-6"
       ListEmptyComponent={
         <StateMessage
