@@ -66,20 +66,29 @@ describe('the release bundles', () => {
     });
   }
 
-  describe('the web entry bundle', () => {
-    const readEntryFile = (extension: string) =>
-      readBundleFiles(outputDirectory, 'web', extension, 'index-')[0];
+  describe('the web launch scripts', () => {
+    const readLaunchFiles = (extension: string) =>
+      readBundleFiles(outputDirectory, 'web', extension, 'index-');
 
-    test('starts with the compile hint', () => {
-      assert.equal(readEntryFile('.js').split('\n', 1)[0], '//# allFunctionsCalledOnLoad');
+    test('include two that start with the compile hint', () => {
+      const hintedScripts = readLaunchFiles('.js').filter((code) =>
+        code.startsWith('//# allFunctionsCalledOnLoad'),
+      );
+      assert.equal(hintedScripts.length, 2);
     });
 
-    test('has none of the deferred libraries', () => {
-      const entrySources: string = JSON.parse(readEntryFile('.map')).sources.join();
-      assert.deepEqual(
-        DEFERRED_LIBRARIES.filter((name) => entrySources.includes(`/node_modules/${name}/`)),
-        [],
+    test('have source maps of their own modules only', () => {
+      assert.equal(listSources('web').filter((source) => source === '/startApp.tsx').length, 1);
+    });
+
+    test('have none of the deferred libraries', () => {
+      const sources = readLaunchFiles('.map')
+        .flatMap((sourceMap) => JSON.parse(sourceMap).sources)
+        .join();
+      const includedLibraries = DEFERRED_LIBRARIES.filter((name) =>
+        sources.includes(`/node_modules/${name}/`),
       );
+      assert.deepEqual(includedLibraries, []);
     });
   });
 
