@@ -22,7 +22,7 @@ const config: ExpoConfig = {
   name: 'Tarn',
   slug: 'tarn',
   scheme: 'tarn',
-  version: '1.0.0',
+  version: '1.1.0',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/images/icon.png',
