@@ -9,6 +9,7 @@ import '@/lib/i18n';
 import { shareFile } from '@/lib/sharing/shareFile';
 
 jest.mock('expo-notifications', () => ({}));
+jest.mock('@react-native-community/datetimepicker', () => () => null);
 jest.mock('@expo/vector-icons/Ionicons', () => () => null);
 jest.mock(
   'react-native-safe-area-context',

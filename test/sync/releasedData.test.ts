@@ -6,6 +6,7 @@ import Sqlite from 'better-sqlite3';
 import type { Session } from '@/core/schemas/account';
 import { createApiClient, type ApiClient } from '@/lib/api/apiClient';
 import { RECORD_KINDS } from '@/lib/records/recordTypes';
+import { getPremiumEndMs } from '@/server/billing/purchases';
 import { getDatabasePath } from '@/server/database/openDatabase';
 import { createTemporaryDirectory } from '@/test/server/support/lifecycle';
 import { startTestServer, type TestServer } from '@/test/support/testServer';
@@ -40,8 +41,9 @@ describe.each(readdirSync(RELEASES_DIRECTORY))('data stored by %s', (version) =>
 
   afterEach(() => server.close());
 
-  test('the account keeps its subscription', () => {
-    expect(session.user.premiumExpiresAt).toMatch(/^2026-01-08/);
+  test('the account keeps its paid period', () => {
+    const premiumEndMs = getPremiumEndMs(server.database, session.user.id)!;
+    expect(new Date(premiumEndMs).toISOString()).toMatch(/^2026-01-08/);
   });
 
   test('the server returns the same records', async () => {
