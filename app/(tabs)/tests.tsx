@@ -6,7 +6,6 @@ import { AreaPills } from '@/components/kit/AreaPills';
 import { Screen } from '@/components/kit/Screen';
 import { StateMessage } from '@/components/kit/StateMessage';
 import { TabHeader } from '@/components/kit/TopBar';
-import { useGrowingWindow } from '@/components/kit/useGrowingWindow';
 import { AreaFilterSheet } from '@/components/library/AreaFilterSheet';
 import { SearchField } from '@/components/library/SearchField';
 import { TestRow } from '@/components/library/TestRow';
@@ -19,7 +18,6 @@ export default function LibraryScreen(): ReactElement {
   const { t } = useTranslation('library');
   const tests = useTests();
   const getStatus = useTestStatuses();
-  const windowProps = useGrowingWindow();
   const [query, setQuery] = useState('');
   const [areaId, setAreaId] = useState<AreaId>();
   const [isFilterOpen, setIsFilterOpen] = useState(false);
@@ -50,8 +48,6 @@ export default function LibraryScreen(): ReactElement {
         data={matchingTests}
         renderItem={({ item }) => <TestRow test={item} {...getStatus(item)} />}
         initialNumToRender={6}
-        maxToRenderPerBatch={6}
-        {...windowProps}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="grow gap-3 px-4 pb-6"
