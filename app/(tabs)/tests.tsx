@@ -48,6 +48,8 @@ export default function LibraryScreen(): ReactElement {
         data={matchingTests}
         renderItem={({ item }) => <TestRow test={item} {...getStatus(item)} />}
         initialNumToRender={6}
+        maxToRenderPerBatch={6}
+        windowSize={3}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="grow gap-3 px-4 pb-6"
