@@ -61,7 +61,8 @@ export function listUndeletedGoals(database: Database, userId: string): Owned<Go
 
 /** A deleted goal still exists, as a tombstone. */
 export function assertGoalExists(database: Database, userId: string, goalId: string): void {
-  if (!findGoal(database, userId, goalId)) throw new ApiError('invalid_request', 'no such goal', 'goalId');
+  const row = getStatement(database, 'SELECT 1 FROM goals WHERE user_id = ? AND id = ?').get(userId, goalId);
+  if (!row) throw new ApiError('invalid_request', 'no such goal', 'goalId');
 }
 
 export function saveGoal(database: Database, userId: string, sentGoal: Goal): void {
