@@ -18,7 +18,7 @@ const STATUS_LABEL_KEYS = {
   failed: 'common:generationFailed',
 } as const;
 
-function PaintingStatus({ result }: { result: Result }): ReactElement | null {
+function PaintingStatus({ result }: { result: Result }): ReactElement {
   const { t } = useTranslation(['painting', 'common']);
   const { status, retry } = usePaintingRequest(result);
   const label = status === 'ready' ? '' : t(STATUS_LABEL_KEYS[status]);

@@ -39,6 +39,7 @@ function renderCard({ item: card }: ListRenderItemInfo<ReactElement>): ReactElem
 export function ResultList({ result, pack, isLoading, summary }: ResultListProps): ReactElement {
   const [isScrolled, setIsScrolled] = useState(false);
   const [areCardsShown, setAreCardsShown] = useState(false);
+  // An effect rather than useDeferredValue, so that a preloaded, hidden Result renders no cards.
   useEffect(() => startTransition(() => setAreCardsShown(!isLoading)), [isLoading]);
   const cards = useMemo(
     () =>
