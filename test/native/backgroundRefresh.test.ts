@@ -1,10 +1,9 @@
-import { advanceTimers, launchApp, mockHttpRequest, NOW_MS } from '@/test/native/support/launchApp';
+import { advanceTimers, launchApp, mockRoute, NOW_MS } from '@/test/native/support/launchApp';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { toStoredAttempt } from '@/core/attempts';
 import { getResultId } from '@/core/ids';
-import { SERVER_TIME_HEADER } from '@/core/protocol';
 import { simulateAttempt } from '@/dev/server/simulateAttempt';
 import { writeCache } from '@/lib/content/contentCache';
 import { STARTER_CONTENT } from '@/lib/content/starterContent';
@@ -41,11 +40,7 @@ test('a content refresh lists the storage keys once', async () => {
   for (const { id, revision } of catalogue.tests) await writeCache(`packs/${id}/${revision}`, getPack(id));
   await launchApp('/settings/sync');
   await advanceTimers(2000);
-  mockHttpRequest.mockResolvedValue({
-    status: 200,
-    data: catalogue,
-    headers: { [SERVER_TIME_HEADER]: NOW_MS },
-  });
+  mockRoute('GET /content/catalogue', { status: 200, data: catalogue });
   jest.mocked(AsyncStorage.getAllKeys).mockClear();
 
   await Promise.all([refreshContent(), advanceTimers()]);

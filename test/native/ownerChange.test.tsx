@@ -1,8 +1,7 @@
-import { launchApp, mockHttpRequest, NOW_MS, pressControl } from '@/test/native/support/launchApp';
+import { launchApp, mockRoute, pressControl } from '@/test/native/support/launchApp';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { SERVER_TIME_HEADER } from '@/core/protocol';
 import { readJson } from '@/lib/storage/deviceStorage';
 import { PREFERENCES_KEY } from '@/lib/storage/storageKeys';
 import { usePreferenceStore } from '@/store/usePreferenceStore';
@@ -22,10 +21,7 @@ async function signOut() {
 
 async function deleteAccount() {
   await pressControl('button', 'Delete account');
-  mockHttpRequest.mockImplementation(async ({ method }) => {
-    if (method !== 'DELETE') throw new Error('Network Error');
-    return { status: 204, headers: { [SERVER_TIME_HEADER]: NOW_MS } };
-  });
+  mockRoute('DELETE /account', { status: 204 });
   await pressControl('button', 'Delete for good');
 }
 

@@ -1,19 +1,13 @@
-import {
-  advanceTimers,
-  launchApp,
-  mockHttpRequest,
-  NOW_MS,
-  pressControl,
-} from '@/test/native/support/launchApp';
+import { advanceTimers, launchApp, mockRoute, pressControl } from '@/test/native/support/launchApp';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act } from 'expo-router/testing-library';
 import { getItemAsync } from 'expo-secure-store';
 
-import { ERROR_STATUSES, SERVER_TIME_HEADER } from '@/core/protocol';
+import { ERROR_STATUSES } from '@/core/protocol';
 import { beginSession } from '@/store/session';
 import { useRecordStore } from '@/store/useRecordStore';
-import { goal, storeAccount, user } from '@/test/native/support/storedAccount';
+import { goal, storeAccount, unsentAttempt, user } from '@/test/native/support/storedAccount';
 
 const NEW_USER_ID = '7c9e6679-7425-40de-944b-e07fc1f90ae7';
 
@@ -28,10 +22,9 @@ describe('with an expired session and a restored server', () => {
     jest.mocked(getItemAsync).mockResolvedValueOnce(null);
     await launchApp('/settings');
     await advanceTimers(2000);
-    mockHttpRequest.mockResolvedValueOnce({
+    mockRoute(`PUT /attempts/${unsentAttempt.id}`, {
       status: ERROR_STATUSES.server_restored,
       data: { error: { code: 'server_restored' } },
-      headers: { [SERVER_TIME_HEADER]: NOW_MS },
     });
   });
 

@@ -1,7 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, cleanup, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 
+import { SERVER_TIME_HEADER } from '@/core/protocol';
 import { devSignInProviders } from '@/dev/app/signInProviders';
+import type { ApiRequest } from '@/lib/api/apiClient';
 import type { BillingService } from '@/lib/billing/billingTypes';
 import { consoleReporter } from '@/lib/crashReports/consoleReporter';
 import { queryClient } from '@/lib/queryClient';
@@ -68,6 +70,15 @@ afterEach(() => {
   expect(console.error).not.toHaveBeenCalled();
   expect(console.warn).not.toHaveBeenCalled();
 });
+
+/** Answers one `route`, such as `GET /sync`. The others stay offline, because sync retries at random times. */
+export function mockRoute(route: string, response: { status: number; data?: unknown }) {
+  mockHttpRequest.mockImplementation(async ({ method, url }: ApiRequest) => {
+    const [path] = url.split('?');
+    if (`${method} ${path}` !== route) throw new Error('Network Error');
+    return { ...response, headers: { [SERVER_TIME_HEADER]: NOW_MS } };
+  });
+}
 
 export async function advanceTimers(durationMs = SETTLE_MS) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
