@@ -1,7 +1,7 @@
 /** Response header with the server's clock, in milliseconds since the epoch. */
 export const SERVER_TIME_HEADER = 'x-server-time';
 
-/** Request header with the time of the latest change that the device has seen on the server. */
+/** The time of an account's latest change: as stored, in a write's response, or as last seen, in a request. */
 export const LAST_CHANGE_HEADER = 'x-last-change';
 
 export const ERROR_STATUSES = {

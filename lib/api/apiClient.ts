@@ -1,6 +1,6 @@
 import { create as createAxios } from 'axios';
 
-import { SERVER_TIME_HEADER, type ErrorBody } from '@/core/protocol';
+import { LAST_CHANGE_HEADER, SERVER_TIME_HEADER, type ErrorBody } from '@/core/protocol';
 import { ApiError } from '@/lib/api/ApiError';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
@@ -20,6 +20,8 @@ export interface ApiResponse {
   data: unknown;
   serverTime: number;
   retryAfterSeconds?: number;
+  /** Present after a record write. */
+  lastChangeMs?: number;
 }
 
 /** Rejects with ApiError. */
@@ -43,6 +45,12 @@ export function createApiClient(baseUrl: string, token?: string): ApiClient {
     if (status >= 400) {
       throw new ApiError((data as Partial<ErrorBody>).error?.code ?? 'internal_error', serverTime);
     }
-    return { status, data, serverTime, retryAfterSeconds: Number(headers['retry-after']) || undefined };
+    return {
+      status,
+      data,
+      serverTime,
+      retryAfterSeconds: Number(headers['retry-after']) || undefined,
+      lastChangeMs: Number(headers[LAST_CHANGE_HEADER]) || undefined,
+    };
   };
 }

@@ -7,9 +7,10 @@ export function withRestoreDetection(api: ApiClient, repository: RecordRepositor
   return async (request) => {
     const headers = { [LAST_CHANGE_HEADER]: String(repository.getSyncState().lastChangeMs) };
     const response = await api({ ...request, headers });
-    if (request.method !== 'GET') {
+    const { lastChangeMs } = response;
+    if (lastChangeMs) {
       await repository.transact(async (transaction) => {
-        transaction.syncState = { ...transaction.syncState, lastChangeMs: response.serverTime };
+        transaction.syncState = { ...transaction.syncState, lastChangeMs };
       });
     }
     return response;

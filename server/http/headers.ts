@@ -3,7 +3,7 @@ import type { NextFunction, Request, RequestHandler, Response } from 'express';
 import helmet from 'helmet';
 import onHeaders from 'on-headers';
 
-import { SERVER_TIME_HEADER } from '@/core/protocol';
+import { LAST_CHANGE_HEADER, SERVER_TIME_HEADER } from '@/core/protocol';
 
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;
 
@@ -29,7 +29,7 @@ export function createSecurityHeaders(): RequestHandler {
 export function createCorsHandler(allowedOrigins: string[]): RequestHandler {
   return cors({
     origin: allowedOrigins,
-    exposedHeaders: [SERVER_TIME_HEADER, 'Retry-After', 'ETag'],
+    exposedHeaders: [SERVER_TIME_HEADER, LAST_CHANGE_HEADER, 'Retry-After', 'ETag'],
     maxAge: PREFLIGHT_MAX_AGE_SECONDS,
   });
 }

@@ -33,6 +33,14 @@ export function allocateSequence(database: Database, userId: string): number {
   return sequence;
 }
 
+export function getLatestSequence(database: Database, userId: string): number {
+  const row = getStatement<{ sequence: number }>(
+    database,
+    'SELECT change_sequence AS sequence FROM users WHERE id = ?',
+  ).get(userId);
+  return row?.sequence ?? 0;
+}
+
 /** Makes every device of the user pull the record again. */
 export function markChanged(
   database: Database,

@@ -4,7 +4,7 @@ import type { PullResponse } from '@/core/schemas/sync';
 import { getStatement } from '@/server/database/statements';
 import { listAnswers } from '@/server/records/answers';
 import { listAttempts } from '@/server/records/attempts';
-import type { SyncedTable } from '@/server/records/changes';
+import { getLatestSequence, type SyncedTable } from '@/server/records/changes';
 import { listCheckIns } from '@/server/records/checkIns';
 import { listGoals } from '@/server/records/goals';
 import { listNotes } from '@/server/records/notes';
@@ -21,22 +21,10 @@ const MAX_RECORDS_PER_PAGE: Record<SyncedTable, number> = {
   notes: 200,
 };
 
-interface SequenceRow {
-  sequence: number;
-}
-
-function getLatestSequence(database: Database, userId: string): number {
-  const row = getStatement<SequenceRow>(
-    database,
-    'SELECT change_sequence AS sequence FROM users WHERE id = ?',
-  ).get(userId);
-  return row?.sequence ?? 0;
-}
-
 /** For each table with a full page of changes after `cursor`, the sequence of the last one that fits. */
 function listPageEnds(database: Database, userId: string, cursor: number): number[] {
   return Object.entries(MAX_RECORDS_PER_PAGE).flatMap(([table, maxCount]) => {
-    const row = getStatement<SequenceRow>(
+    const row = getStatement<{ sequence: number }>(
       database,
       `SELECT sequence FROM ${table} WHERE user_id = ? AND sequence > ? ORDER BY sequence LIMIT 1 OFFSET ${maxCount - 1}`,
     ).get(userId, cursor);

@@ -56,7 +56,7 @@ describe('headers', () => {
   test("an allowed origin can read the API's own headers", async () => {
     const { headers } = await user.get('/account', { origin: ALLOWED_ORIGIN });
     expect(headers.get('access-control-allow-origin')).toBe(ALLOWED_ORIGIN);
-    expect(headers.get('access-control-expose-headers')).toBe('x-server-time,Retry-After,ETag');
+    expect(headers.get('access-control-expose-headers')).toBe('x-server-time,x-last-change,Retry-After,ETag');
   });
 
   test('a preflight needs no session', async () => {

@@ -4,6 +4,7 @@ import { DAY_MS, HOUR_MS } from '@/server/durations';
 import type { RegisteredClient } from '@/test/server/support/apiClient';
 import { expectError } from '@/test/server/support/expectError';
 import { advanceClock, type Api, startApi } from '@/test/server/support/lifecycle';
+import { createCompletion, putAttempt } from '@/test/server/support/recordFixtures';
 
 const PURCHASE = { store: 'apple', purchaseToken: 'token' };
 
@@ -92,6 +93,19 @@ describe('refresh', () => {
 
   test('other routes do not call the store within an hour of a check', async () => {
     await getUser();
+    expect(queryStore).not.toHaveBeenCalled();
+  });
+
+  test('a new attempt makes a due store call', async () => {
+    advanceClock(HOUR_MS);
+    await putAttempt(user);
+    expect(queryStore).toHaveBeenCalledTimes(1);
+  });
+
+  test('completing a stored attempt does not call the store', async () => {
+    await putAttempt(user);
+    advanceClock(HOUR_MS);
+    expect((await user.post('/results', createCompletion())).status).toBe(200);
     expect(queryStore).not.toHaveBeenCalled();
   });
 

@@ -193,6 +193,15 @@ test('an ordinary restart causes no upload', async () => {
   expect(await syncAndListMethods()).toEqual(['GET']);
 });
 
+test('an ordinary restart causes no upload after a push whose response was slow', async () => {
+  await device.saveGoal('g');
+  let nowMs = Date.now();
+  jest.spyOn(Date, 'now').mockImplementation(() => nowMs++);
+  await device.sync(api, 'push');
+  await restartServer();
+  expect(await syncAndListMethods()).toEqual(['GET']);
+});
+
 test('a start with the server’s clock ahead causes no upload', async () => {
   advanceClock(DAY_MS);
   await restartServer();
