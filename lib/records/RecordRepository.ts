@@ -72,7 +72,7 @@ export class RecordRepository {
     if (!key.startsWith(this.recordPrefix)) return;
     const entry = await readJson<RecordEntry>(this.options.storage, key);
     if (entry) this.publish(new Map([[key, entry]]));
-    else this.publishRemoval([key]);
+    else if (this.entries.has(key)) await this.dropRemovedEntries();
   }
 
   listEntries(): RecordEntry[] {
@@ -142,6 +142,13 @@ export class RecordRepository {
       await this.options.storage.multiRemove(removedKeys);
       this.publishRemoval(removedKeys);
     }
+  }
+
+  /** All at once, because a sign-out in another browser tab reports each of its keys separately. */
+  private async dropRemovedEntries(): Promise<void> {
+    const loadedKeys = [...this.entries.keys()];
+    const storedKeys = new Set(await listKeys(this.options.storage, this.recordPrefix));
+    this.publishRemoval(loadedKeys.filter((key) => !storedKeys.has(key)));
   }
 
   private publish(changedEntries: Map<string, RecordEntry>): void {

@@ -1,3 +1,4 @@
+import { RecordRepository } from '@/lib/records/RecordRepository';
 import { ensureFormatVersion } from '@/lib/storage/formatVersion';
 import { CACHE_PREFIX, FORMAT_VERSION_KEY } from '@/lib/storage/storageKeys';
 import { TestDevice } from '@/test/sync/TestDevice';
@@ -80,4 +81,20 @@ test("one owner's queue is invisible to another", async () => {
 test('storage from a later release is refused', async () => {
   device.storage.values.set(FORMAT_VERSION_KEY, '2');
   await expect(ensureFormatVersion(device.storage)).rejects.toThrow('version is 2, expected 1');
+});
+
+test('a sign-out in another browser tab is reported once', async () => {
+  const otherTab = new TestDevice();
+  await otherTab.saveGoal('a');
+  await otherTab.saveGoal('b');
+  const { storage } = otherTab;
+  const onRemove = jest.fn();
+  const repository = new RecordRepository({ storage, ownerId: 'owner', getDeviceTime: Date.now, onRemove });
+  await repository.load();
+  const keys = await storage.getAllKeys();
+
+  await otherTab.repository.removeAll();
+  for (const key of keys) await repository.reloadKey(key);
+
+  expect(onRemove).toHaveBeenCalledTimes(1);
 });
