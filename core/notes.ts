@@ -48,14 +48,16 @@ export function createNoteInput(areaId: AreaId, results: Result[]): NoteInput | 
   };
 }
 
-/** The flags of the results that a note was written from, and of the latest results in its area. */
+/** The flags of the results that `notes` were written from, and of the latest results in their areas. */
 export function listNoteFlags(
-  { areaId, resultIds }: Pick<AiNote, 'areaId' | 'resultIds'>,
+  notes: Pick<AiNote, 'areaId' | 'resultIds'>[],
   results: Result[],
 ): SupportFlag[] {
-  const latestResults = getLatestResults(results.filter((result) => result.areaId === areaId));
+  const areaIds = new Set(notes.map(({ areaId }) => areaId));
+  const sourceResultIds = new Set(notes.flatMap(({ resultIds }) => resultIds));
+  const latestResults = getLatestResults(results.filter(({ areaId }) => areaIds.has(areaId)));
   return results
-    .filter((result) => latestResults.includes(result) || resultIds.includes(result.id))
+    .filter((result) => latestResults.includes(result) || sourceResultIds.has(result.id))
     .flatMap(({ supportFlags }) => supportFlags);
 }
 

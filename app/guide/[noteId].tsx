@@ -24,7 +24,7 @@ export default function SavedNoteScreen(): ReactElement {
     <Screen>
       <TopBar title={t(`areas.${note.areaId}`)} />
       <ScreenBody>
-        <NoteSupport flags={listNoteFlags(note, results)} />
+        <NoteSupport flags={listNoteFlags([note], results)} />
         <NoteCard note={note} onDelete={() => confirmAndDeleteNote(note.id, closeNote)} />
       </ScreenBody>
     </Screen>

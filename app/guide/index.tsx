@@ -45,7 +45,7 @@ function AreaGuide({ areaId }: { areaId: AreaId }): ReactElement {
         <AreaPicker areaId={areaId} onChange={(id) => router.setParams({ area: id })} />
         {input ? (
           <>
-            <NoteSupport flags={listNoteFlags({ areaId, resultIds: note?.resultIds ?? [] }, results)} />
+            <NoteSupport flags={listNoteFlags([note ?? { areaId, resultIds: [] }], results)} />
             <CurrentNote areaId={areaId} note={note} isPending={isPending} />
             <RequestPreview request={input.request} />
           </>

@@ -16,7 +16,7 @@ export default function SavedNotesScreen(): ReactElement {
   const { t } = useTranslation('guide', { keyPrefix: 'savedNotes' });
   const savedNotes = useNotes().filter(({ saved }) => saved);
   const results = useResults();
-  const flags = savedNotes.flatMap((note) => listNoteFlags(note, results));
+  const flags = listNoteFlags(savedNotes, results);
 
   return (
     <Screen>

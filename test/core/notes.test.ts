@@ -95,17 +95,17 @@ describe('listNoteFlags', () => {
 
   test('includes a flag that was raised in the area after the note was written', () => {
     const note = createNote('older', { areaId: 'mental' });
-    expect(listNoteFlags(note, [flaggedResult])).toEqual(flaggedResult.supportFlags);
+    expect(listNoteFlags([note], [flaggedResult])).toEqual(flaggedResult.supportFlags);
   });
 
   test('includes a flag of the note’s own result after an unflagged retake', () => {
     const note = createNote('flagged', { areaId: 'mental', resultIds: [flaggedResult.id] });
     const retake = createResult('depression', { answerValue: 0 });
-    expect(listNoteFlags(note, [flaggedResult, retake])).toEqual(flaggedResult.supportFlags);
+    expect(listNoteFlags([note], [flaggedResult, retake])).toEqual(flaggedResult.supportFlags);
   });
 
   test('omits the flags of other areas', () => {
-    expect(listNoteFlags(createNote('career', { areaId: 'career' }), [flaggedResult])).toEqual([]);
+    expect(listNoteFlags([createNote('career', { areaId: 'career' })], [flaggedResult])).toEqual([]);
   });
 });
 
