@@ -33,8 +33,12 @@ export async function loadCatalogue(): Promise<void> {
   queryClient.setQueryData(CATALOGUE_QUERY_KEY, await readStoredCatalogue());
 }
 
+function getCatalogue(): Catalogue {
+  return queryClient.getQueryData<Catalogue>(CATALOGUE_QUERY_KEY) ?? STARTER_CONTENT.catalogue;
+}
+
 export function getTests(): TestSummary[] {
-  return (queryClient.getQueryData<Catalogue>(CATALOGUE_QUERY_KEY) ?? STARTER_CONTENT.catalogue).tests;
+  return getCatalogue().tests;
 }
 
 /** Every test's summary, in display order. Always available, since the app ships a catalogue. */
@@ -77,7 +81,7 @@ function listDownloadableTests(tests: TestSummary[]): TestSummary[] {
 
 async function downloadOutdatedContent(): Promise<Catalogue> {
   const api = getApi();
-  const catalogue = await downloadCatalogue(api);
+  const catalogue = await downloadCatalogue(api, getCatalogue());
   queryClient.setQueryData(CATALOGUE_QUERY_KEY, catalogue);
 
   const packCacheNames = await listPackCacheNames();

@@ -33,6 +33,13 @@ export async function writeCache(name: string, value: unknown): Promise<boolean>
   }
 }
 
+/** Returns `storedValue` itself if `value` equals it, which spares a write and a render. */
+export async function updateCache<T>(name: string, value: T, storedValue: T): Promise<T> {
+  if (JSON.stringify(value) === JSON.stringify(storedValue)) return storedValue;
+  await writeCache(name, value);
+  return value;
+}
+
 export async function listCacheNames(namePrefix: string): Promise<string[]> {
   const keys = await listKeys(AsyncStorage, CACHE_PREFIX + namePrefix);
   return keys.map((key) => key.slice(CACHE_PREFIX.length));

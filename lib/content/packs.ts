@@ -1,6 +1,6 @@
 import { catalogueSchema, testPackSchema, type Catalogue, type TestPack } from '@/core/schemas/content';
 import type { ApiClient } from '@/lib/api/apiClient';
-import { listCacheNames, readCache, removeCache, writeCache } from '@/lib/content/contentCache';
+import { listCacheNames, readCache, removeCache, updateCache, writeCache } from '@/lib/content/contentCache';
 import { STARTER_CONTENT } from '@/lib/content/starterContent';
 
 const CATALOGUE_CACHE_NAME = 'catalogue';
@@ -47,9 +47,7 @@ export async function readStoredCatalogue(): Promise<Catalogue> {
   return (await readCache<Catalogue>(CATALOGUE_CACHE_NAME)) ?? STARTER_CONTENT.catalogue;
 }
 
-export async function downloadCatalogue(api: ApiClient): Promise<Catalogue> {
+export async function downloadCatalogue(api: ApiClient, storedCatalogue: Catalogue): Promise<Catalogue> {
   const { data } = await api({ method: 'GET', url: '/content/catalogue' });
-  const catalogue = catalogueSchema.parse(data);
-  await writeCache(CATALOGUE_CACHE_NAME, catalogue);
-  return catalogue;
+  return updateCache(CATALOGUE_CACHE_NAME, catalogueSchema.parse(data), storedCatalogue);
 }

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { PACK_FORMAT_VERSION } from '@/core/schemas/content';
 import { downloadArticles } from '@/lib/content/articles';
 import { listCacheNames } from '@/lib/content/contentCache';
 import { downloadCatalogue, downloadPack } from '@/lib/content/packs';
@@ -26,7 +27,8 @@ describe('all content, 400 results with every Short read, and five years of ten 
 
     await new TestDevice(storage, account.user.id).sync(account.api);
     await downloadArticles(account.api, []);
-    for (const { id } of (await downloadCatalogue(account.api)).tests) await downloadPack(account.api, id);
+    const { tests } = await downloadCatalogue(account.api, { format: PACK_FORMAT_VERSION, tests: [] });
+    for (const { id } of tests) await downloadPack(account.api, id);
     await server.close();
   });
 
