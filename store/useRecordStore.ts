@@ -1,4 +1,9 @@
-import { useNavigation } from 'expo-router/react-navigation';
+import {
+  useNavigation,
+  type NavigationProp,
+  type NavigationState,
+  type ParamListBase,
+} from 'expo-router/react-navigation';
 import { useCallback, useSyncExternalStore } from 'react';
 import { create } from 'zustand';
 
@@ -14,6 +19,9 @@ import {
 
 /** Records by id. Goals and notes include tombstones (`deleted`). */
 export type RecordTables = { [K in RecordKind]: Record<string, RecordTypes[K]> };
+
+type TabEvents = { tabPress: { data: undefined } };
+type ScreenNavigation = NavigationProp<ParamListBase, string, undefined, NavigationState, object, TabEvents>;
 
 interface RecordState extends RecordTables {
   repository?: RecordRepository;
@@ -67,15 +75,18 @@ export function writeRecords<T>(operation: (transaction: RecordTransaction) => P
 
 /** For screens. A covered screen stops listening, so that an answer in the runner renders the runner alone. */
 export function useRecordTable<K extends RecordKind>(kind: K): RecordTables[K] {
-  const navigation = useNavigation();
+  const navigation = useNavigation<ScreenNavigation>();
   const subscribe = useCallback(
     (onChange: () => void) => {
       const unsubscribeFocus = navigation.addListener('focus', onChange);
+      // A pressed tab shows before it has focus.
+      const unsubscribeTabPress = navigation.addListener('tabPress', onChange);
       const unsubscribeStore = useRecordStore.subscribe(() => {
         if (navigation.isFocused()) onChange();
       });
       return (): void => {
         unsubscribeFocus();
+        unsubscribeTabPress();
         unsubscribeStore();
       };
     },

@@ -1,30 +1,34 @@
 import { TabRouter, withLayoutContext } from 'expo-router';
 import { createNavigatorFactory, useNavigationBuilder } from 'expo-router/react-navigation';
 import type { ReactElement, ReactNode } from 'react';
-import { ScreenContainer } from 'react-native-screens';
 
-import { PreloadedTab } from '@/components/shell/PreloadedTab';
-import { TabBar } from '@/components/shell/TabBar';
-import { TabPanel } from '@/components/shell/TabPanel';
+import { TabView } from '@/components/shell/TabView';
+import { waitForPaint } from '@/lib/waitForPaint';
 
-function TabView({ id, children }: { id?: string; children: ReactNode }): ReactElement {
+function TabRoutes({ id, children }: { id?: string; children: ReactNode }): ReactElement {
   const { state, descriptors, navigation, NavigationContent } = useNavigationBuilder(TabRouter, {
     id,
     children,
   });
+
+  const navigateToTab = async (routeName: string): Promise<void> => {
+    const route = navigation.getState().routes.find(({ name }) => name === routeName);
+    navigation.emit({ type: 'tabPress', target: route?.key });
+    // Navigating renders every navigator from the root, which takes as long as showing the tab.
+    await waitForPaint();
+    navigation.navigate(routeName);
+  };
+
   return (
     <NavigationContent>
-      <ScreenContainer hasTwoStates style={{ flex: 1 }}>
-        {state.routes.map(({ key }, index) => (
-          <TabPanel key={key} isActive={index === state.index}>
-            <PreloadedTab isActive={index === state.index}>{descriptors[key].render()}</PreloadedTab>
-          </TabPanel>
-        ))}
-      </ScreenContainer>
-      <TabBar activeRouteName={state.routes[state.index].name} onSelect={navigation.navigate} />
+      <TabView
+        tabs={state.routes.map(({ key, name }) => ({ routeName: name, screen: descriptors[key].render() }))}
+        focusedRouteName={state.routes[state.index].name}
+        onSelect={navigateToTab}
+      />
     </NavigationContent>
   );
 }
 
 /** Tabs without the headers and transitions that the router's own navigator renders at every switch. */
-export const TabNavigator = withLayoutContext(createNavigatorFactory(TabView)().Navigator);
+export const TabNavigator = withLayoutContext(createNavigatorFactory(TabRoutes)().Navigator);

@@ -31,8 +31,11 @@ export function getText(page: Page, text: string | RegExp) {
   return page.getByText(text).filter({ visible: true });
 }
 
-export function openTab(page: Page, name: 'Home' | 'Tests' | 'Plan' | 'Read') {
-  return page.getByRole('tab', { name }).click();
+const TAB_PATHS = { Home: '/', Tests: '/tests', Plan: '/plan', Read: '/read' };
+
+export async function openTab(page: Page, name: keyof typeof TAB_PATHS) {
+  await page.getByRole('tab', { name }).click();
+  await page.waitForURL(({ pathname }) => pathname === TAB_PATHS[name]);
 }
 
 export async function selectOption(page: Page, label: string, optionName: string) {
