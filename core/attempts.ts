@@ -41,22 +41,18 @@ export function countAnswers(attempt: StoredAttempt): number {
   return Object.keys(attempt.answers).length;
 }
 
-/** Answer values in item order, undefined where unanswered. */
-export function getAnswerValues(
-  attempt: StoredAttempt | undefined,
-  itemCount: number,
-): (number | undefined)[] {
-  return Array.from({ length: itemCount }, (_, index) => attempt?.answers[index + 1]?.[0]);
-}
-
 export function getAttemptFlags(items: Item[], attempt: StoredAttempt | undefined): SupportFlag[] {
-  return getAnswerFlags(items, getAnswerValues(attempt, items.length));
+  return getAnswerFlags(
+    items,
+    items.map(({ order }) => attempt?.answers[order]?.[0]),
+  );
 }
 
 /** The index of the first unanswered item, or of the last item when merged answers cover them all. */
 export function getResumeIndex(attempt: StoredAttempt | undefined, itemCount: number): number {
-  const index = getAnswerValues(attempt, itemCount).indexOf(undefined);
-  return index === -1 ? itemCount - 1 : index;
+  let index = 0;
+  while (index < itemCount - 1 && attempt?.answers[index + 1]) index += 1;
+  return index;
 }
 
 interface AnswerInput {
