@@ -36,12 +36,11 @@ export function TestBrowser({ tests }: { tests: TestSummary[] }): ReactElement {
         onChangeQuery={setQuery}
         onOpenFilter={() => setIsFilterOpen(true)}
       />
-      <View className="pb-2 pt-3">
+      <View className="py-3">
         <AreaPills areaId={areaId} onChange={setAreaId} />
       </View>
       <TestList
-        tests={tests}
-        matchingTests={matchingTests}
+        tests={matchingTests}
         emptyMessage={
           <StateMessage
             icon="search"
