@@ -1,4 +1,4 @@
-/** Takes two animation frames, because the first one's callback runs before that frame is painted. */
+/** The timeout is needed because an animation frame's callback runs before that frame is painted. */
 export function waitForPaint(): Promise<void> {
-  return new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(() => resolve())));
+  return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
 }
