@@ -22,41 +22,54 @@ interface TabButtonProps {
   tab: (typeof TABS)[number];
   isActive: boolean;
   onSelect: (routeName: string) => void;
+  /** Gets undefined when the touch ends. */
+  onTouchChange: (routeName: string | undefined) => void;
 }
 
-function TabButton({ tab: { routeName, icon }, isActive, onSelect }: TabButtonProps): ReactElement {
+function TabButton({
+  tab: { routeName, icon },
+  isActive,
+  onSelect,
+  onTouchChange,
+}: TabButtonProps): ReactElement {
   const { t } = useTranslation();
   const label = t(`tabs.${routeName}`);
   const tone = isActive ? 'action' : 'quiet';
   return (
-    <Touchable
-      role={TAB_ROLE}
-      aria-selected={isActive}
-      aria-label={label}
-      layoutStyle={{ flex: 1 }}
-      className="items-center gap-0.5 py-2"
-      onPress={() => onSelect(routeName)}
+    <View
+      className="flex-1"
+      onTouchStart={() => onTouchChange(routeName)}
+      onTouchEnd={() => onTouchChange(undefined)}
+      onTouchCancel={() => onTouchChange(undefined)}
     >
-      <View
-        className={clsx(
-          'h-8 w-14 items-center justify-center overflow-hidden rounded-full',
-          isActive ? 'bg-action-wash' : 'bg-card',
-        )}
+      <Touchable
+        role={TAB_ROLE}
+        aria-selected={isActive}
+        aria-label={label}
+        className="items-center gap-0.5 py-2"
+        onPress={() => onSelect(routeName)}
       >
-        <Icon name={isActive ? icon : `${icon}-outline`} size={22} tone={tone} />
-      </View>
-      <AppText variant="caption" weight="bold" tone={tone} maxFontSizeMultiplier={1.4}>
-        {label}
-      </AppText>
-    </Touchable>
+        <View
+          className={clsx(
+            'h-8 w-14 items-center justify-center overflow-hidden rounded-full',
+            isActive ? 'bg-action-wash' : 'bg-card',
+          )}
+        >
+          <Icon name={isActive ? icon : `${icon}-outline`} size={22} tone={tone} />
+        </View>
+        <AppText variant="caption" weight="bold" tone={tone} maxFontSizeMultiplier={1.4}>
+          {label}
+        </AppText>
+      </Touchable>
+    </View>
   );
 }
 
-interface TabBarProps extends Pick<TabButtonProps, 'onSelect'> {
+interface TabBarProps extends Pick<TabButtonProps, 'onSelect' | 'onTouchChange'> {
   activeRouteName: string;
 }
 
-export function TabBar({ activeRouteName, onSelect }: TabBarProps): ReactElement {
+export function TabBar({ activeRouteName, ...handlers }: TabBarProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <View
@@ -65,12 +78,7 @@ export function TabBar({ activeRouteName, onSelect }: TabBarProps): ReactElement
       style={{ paddingBottom: insets.bottom }}
     >
       {TABS.map((tab) => (
-        <TabButton
-          key={tab.routeName}
-          tab={tab}
-          isActive={tab.routeName === activeRouteName}
-          onSelect={onSelect}
-        />
+        <TabButton key={tab.routeName} tab={tab} isActive={tab.routeName === activeRouteName} {...handlers} />
       ))}
     </View>
   );

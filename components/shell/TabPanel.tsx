@@ -6,6 +6,8 @@ const ACTIVITY_STATES = { detached: 0, onTop: 2 } as const;
 
 export interface TabPanelProps {
   isActive: boolean;
+  /** A browser then lays the panel out beneath the active one. A phone keeps every panel laid out. */
+  isTouched: boolean;
   children: ReactNode;
 }
 

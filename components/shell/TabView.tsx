@@ -1,4 +1,4 @@
-import { startTransition, useOptimistic, type ReactElement, type ReactNode } from 'react';
+import { startTransition, useOptimistic, useState, type ReactElement, type ReactNode } from 'react';
 import { ScreenContainer } from 'react-native-screens';
 
 import { PreloadedTab } from '@/components/shell/PreloadedTab';
@@ -14,6 +14,8 @@ interface TabViewProps {
 
 export function TabView({ tabs, focusedRouteName, onSelect }: TabViewProps): ReactElement {
   const [activeRouteName, setActiveRouteName] = useOptimistic(focusedRouteName);
+  // A tab is prepared while a finger is on its button, and shown when the finger lifts.
+  const [touchedRouteName, setTouchedRouteName] = useState<string>();
 
   const selectTab = (routeName: string): void =>
     startTransition(async () => {
@@ -24,13 +26,17 @@ export function TabView({ tabs, focusedRouteName, onSelect }: TabViewProps): Rea
   return (
     <>
       <ScreenContainer hasTwoStates style={{ flex: 1 }}>
-        {tabs.map(({ routeName, screen }) => (
-          <TabPanel key={routeName} isActive={routeName === activeRouteName}>
-            <PreloadedTab isActive={routeName === activeRouteName}>{screen}</PreloadedTab>
-          </TabPanel>
-        ))}
+        {tabs.map(({ routeName, screen }) => {
+          const isActive = routeName === activeRouteName;
+          const isTouched = routeName === touchedRouteName;
+          return (
+            <TabPanel key={routeName} isActive={isActive} isTouched={isTouched}>
+              <PreloadedTab isNeeded={isActive || isTouched}>{screen}</PreloadedTab>
+            </TabPanel>
+          );
+        })}
       </ScreenContainer>
-      <TabBar activeRouteName={activeRouteName} onSelect={selectTab} />
+      <TabBar activeRouteName={activeRouteName} onSelect={selectTab} onTouchChange={setTouchedRouteName} />
     </>
   );
 }

@@ -7,7 +7,7 @@ const DEFERRED_SCRIPT = '**/deferredComponents-*.js';
 
 test('a newcomer who follows a link to a tab gets Welcome in place of Home', async ({ page }) => {
   await page.goto('/tests');
-  await openTab(page, 'Home');
+  await page.getByRole('tab', { name: 'Home' }).click();
   await expect(getButton(page, 'Start the type test')).toBeVisible();
   await expect(page).toHaveURL('/welcome');
 });

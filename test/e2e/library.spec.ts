@@ -1,3 +1,4 @@
+import { STARTER_CONTENT } from '@/lib/content/starterContent';
 import { getButton, getText, openSignedIn, openTab } from '@/test/e2e/support/appActions';
 import { auditScreen } from '@/test/e2e/support/auditScreen';
 import { expect, test } from '@/test/e2e/support/fixtures';
@@ -23,7 +24,21 @@ test('the sheet filters by area', async ({ page }) => {
   await getButton(page, 'Filter by area').click();
   await auditScreen(page, 'library-filter');
   await page.getByRole('radio', { name: /Career Wellbeing/ }).click();
+  await getButton(page, /questions/)
+    .first()
+    .hover();
+  await page.mouse.wheel(0, 400);
   await expect(getButton(page, /questions/)).toHaveCount(8);
+});
+
+test('scrolling reaches the last test', async ({ page }) => {
+  await page.goto('/tests');
+  await getButton(page, /^Four-letter type/).hover();
+  const lastTest = STARTER_CONTENT.catalogue.tests.at(-1)!;
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(getText(page, lastTest.title)).toBeInViewport({ timeout: 500 });
+  }).toPass();
 });
 
 test('a row shows whether its test is done, in progress or locked', async ({ page, server }) => {
@@ -33,9 +48,10 @@ test('a row shows whether its test is done, in progress or locked', async ({ pag
   await openSignedIn(page, account);
   await openTab(page, 'Tests');
   await expect(getButton(page, /^Four-letter type.*Done$/)).toBeVisible();
+  await auditScreen(page, 'library');
+  await page.getByRole('searchbox').fill('indicators');
   await expect(getButton(page, /^Anxiety indicators.*In progress, 3 of 7$/)).toBeVisible();
   await expect(getButton(page, /^Depression indicators.*Premium$/)).toBeVisible();
-  await auditScreen(page, 'library');
 });
 
 test('the Intro of a mental test has the disclaimer and leads to support lines', async ({ page, server }) => {

@@ -66,3 +66,20 @@ test('a touch switches the tab', async ({ page }) => {
   await page.getByRole('tab', { name: 'Read' }).tap();
   await expect(page).toHaveURL('/read');
 });
+
+test('a cancelled touch on a tab leaves that tab hidden', async ({ page }) => {
+  await page.goto('/plan');
+  const { x, y } = (await page.getByRole('tab', { name: 'Tests' }).boundingBox())!;
+  const session = await page.context().newCDPSession(page);
+  const searchField = page.getByRole('searchbox', { includeHidden: true });
+
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchStart',
+    touchPoints: [{ x: x + 20, y: y + 20 }],
+  });
+  await expect(searchField).toBeAttached();
+  await session.send('Input.dispatchTouchEvent', { type: 'touchCancel', touchPoints: [] });
+
+  await expect(searchField).toBeHidden();
+  await expect(page).toHaveURL('/plan');
+});
