@@ -4,13 +4,12 @@ import { attemptSchema, attemptWithAnswersSchema } from '@/core/schemas/records'
 import { guestMergeSchema, putAnswersSchema } from '@/core/schemas/sync';
 import type { AppContext } from '@/server/context';
 import { ApiError } from '@/server/http/ApiError';
-import { forEachInField } from '@/server/http/fieldPaths';
 import { saveAnswers } from '@/server/records/answers';
 import { findAttempt, saveAttempt } from '@/server/records/attempts';
 import { completeAttempt } from '@/server/records/completeAttempt';
 import { mergeGuestAttempt } from '@/server/records/mergeGuestAttempt';
 import { assertWithinRowLimit } from '@/server/records/rowLimits';
-import { createWriteHandlers } from '@/server/records/writeHandlers';
+import { createBatchHandlers, createWriteHandlers } from '@/server/records/writeHandlers';
 
 /** A new attempt records whether it was begun under premium. A stored one need not wait for the store. */
 async function refreshPurchasesForNewAttempt(
@@ -56,13 +55,12 @@ export function addAttemptRoutes(router: Router, context: AppContext): void {
   );
   router.post(
     '/guest/merge',
-    createWriteHandlers(context, {
+    createBatchHandlers(context, {
       schema: guestMergeSchema,
       prepare: (userId) => context.billing.refreshDuePurchases(userId),
-      write: (userId, { attempts }) => {
-        forEachInField('attempts', attempts, (attempt) => mergeGuestAttempt(database, userId, attempt));
-        assertWithinRowLimit(database, userId, 'attempts');
-      },
+      field: 'attempts',
+      saveEntry: mergeGuestAttempt,
+      limitedTable: 'attempts',
     }),
   );
 }

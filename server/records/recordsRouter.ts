@@ -1,6 +1,4 @@
-import type { Database } from 'better-sqlite3';
-import { type RequestHandler, Router } from 'express';
-import type * as z from 'zod';
+import { Router } from 'express';
 
 import {
   pullQuerySchema,
@@ -12,7 +10,6 @@ import {
 } from '@/core/schemas/sync';
 import type { AppContext } from '@/server/context';
 import { requireUserId } from '@/server/http/authentication';
-import { forEachInField } from '@/server/http/fieldPaths';
 import { parseInput } from '@/server/http/requestParsing';
 import { addAttemptRoutes } from '@/server/records/attemptRoutes';
 import { listCheckInsOfUndeletedGoals, saveCheckIn } from '@/server/records/checkIns';
@@ -20,48 +17,53 @@ import { listUndeletedGoals, saveGoal } from '@/server/records/goals';
 import { saveNote } from '@/server/records/notes';
 import { pullChanges } from '@/server/records/pullChanges';
 import { saveResultVisual } from '@/server/records/results';
-import { assertWithinRowLimit, type LimitedTable } from '@/server/records/rowLimits';
 import { saveShortProgress } from '@/server/records/shortProgress';
-import { createWriteHandlers } from '@/server/records/writeHandlers';
-
-/** Handles a body whose `field` is an array of independent records, which may add rows to `limitedTable`. */
-function createBatchHandlers<Field extends string, Entry>(
-  context: AppContext,
-  schema: z.ZodType<Record<Field, Entry[]>>,
-  field: Field,
-  saveEntry: (database: Database, userId: string, entry: Entry) => void,
-  limitedTable?: LimitedTable,
-): RequestHandler[] {
-  const { database } = context;
-  return createWriteHandlers(context, {
-    schema,
-    write: (userId, body) => {
-      forEachInField(field, body[field], (entry) => saveEntry(database, userId, entry));
-      if (limitedTable) assertWithinRowLimit(database, userId, limitedTable);
-    },
-  });
-}
+import { createBatchHandlers } from '@/server/records/writeHandlers';
 
 function addBatchRoutes(router: Router, context: AppContext): void {
-  router.put('/goals', createBatchHandlers(context, putGoalsSchema, 'goals', saveGoal, 'goals'));
+  router.put(
+    '/goals',
+    createBatchHandlers(context, {
+      schema: putGoalsSchema,
+      field: 'goals',
+      saveEntry: saveGoal,
+      limitedTable: 'goals',
+    }),
+  );
   router.put(
     '/checkins',
-    createBatchHandlers(context, putCheckInsSchema, 'checkIns', saveCheckIn, 'check_ins'),
+    createBatchHandlers(context, {
+      schema: putCheckInsSchema,
+      field: 'checkIns',
+      saveEntry: saveCheckIn,
+      limitedTable: 'check_ins',
+    }),
   );
-  router.put('/notes', createBatchHandlers(context, putNotesSchema, 'notes', saveNote, 'notes'));
+  router.put(
+    '/notes',
+    createBatchHandlers(context, {
+      schema: putNotesSchema,
+      field: 'notes',
+      saveEntry: saveNote,
+      limitedTable: 'notes',
+    }),
+  );
   router.put(
     '/short-progress',
-    createBatchHandlers(
-      context,
-      putShortProgressSchema,
-      'shortProgress',
-      saveShortProgress,
-      'short_progress',
-    ),
+    createBatchHandlers(context, {
+      schema: putShortProgressSchema,
+      field: 'shortProgress',
+      saveEntry: saveShortProgress,
+      limitedTable: 'short_progress',
+    }),
   );
   router.put(
     '/result-visuals',
-    createBatchHandlers(context, putResultVisualsSchema, 'visuals', saveResultVisual),
+    createBatchHandlers(context, {
+      schema: putResultVisualsSchema,
+      field: 'visuals',
+      saveEntry: saveResultVisual,
+    }),
   );
 }
 

@@ -1,3 +1,4 @@
+import type { Database } from 'better-sqlite3';
 import type { Request, RequestHandler, Response } from 'express';
 import type * as z from 'zod';
 
@@ -5,10 +6,12 @@ import { LAST_CHANGE_HEADER } from '@/core/protocol';
 import { assertUserExists } from '@/server/accounts/users';
 import type { AppContext } from '@/server/context';
 import { requireUserId } from '@/server/http/authentication';
+import { forEachInField } from '@/server/http/fieldPaths';
 import { parseInput, parseLargeBody } from '@/server/http/requestParsing';
 import { getLatestSequence } from '@/server/records/changes';
+import { assertWithinRowLimit, type LimitedTable } from '@/server/records/rowLimits';
 
-export interface WriteRoute<Body> {
+interface WriteRoute<Body> {
   schema: z.ZodType<Body>;
   /** Asynchronous work that must end before the transaction begins. */
   prepare?: (userId: string, body: Body) => Promise<void>;
@@ -35,4 +38,26 @@ export function createWriteHandlers<Body>(
     else response.status(204).end();
   }
   return [parseLargeBody, handleWrite];
+}
+
+interface BatchRoute<Field extends string, Entry> extends Omit<WriteRoute<Record<Field, Entry[]>>, 'write'> {
+  field: Field;
+  saveEntry: (database: Database, userId: string, entry: Entry) => void;
+  limitedTable?: LimitedTable;
+}
+
+/** Handles a body whose `field` is an array of independent records, which may add rows to `limitedTable`. */
+export function createBatchHandlers<Field extends string, Entry>(
+  context: AppContext,
+  { schema, prepare, field, saveEntry, limitedTable }: BatchRoute<Field, Entry>,
+): RequestHandler[] {
+  const { database } = context;
+  return createWriteHandlers(context, {
+    schema,
+    prepare,
+    write: (userId, body) => {
+      forEachInField(field, body[field], (entry) => saveEntry(database, userId, entry));
+      if (limitedTable) assertWithinRowLimit(database, userId, limitedTable);
+    },
+  });
 }
