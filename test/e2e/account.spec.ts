@@ -165,7 +165,6 @@ test('sign-in leaves neither Welcome nor Account in the stack', async ({ page, s
 
 test('a test that needs an account says so, and opens over the Library after sign-up', async ({ page }) => {
   await page.goto('/tests');
-  await page.getByRole('searchbox').fill('anxiety');
   await getButton(page, /^Anxiety indicators/).click();
   await expect(getText(page, /A free account opens this test/)).toBeVisible();
   await submitSignUp(page, NEW_CREDENTIALS);
